@@ -1,0 +1,76 @@
+const { readdirSync } = require('node:fs');
+
+const foldersIn = path =>
+  readdirSync(`${__dirname}/${path}`, { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
+
+const apartFromSiblings = parent =>
+  foldersIn(parent).map(name => ({
+    target: `./${parent}/${name}`,
+    from: `./${parent}`,
+    except: [`./${name}`],
+  }));
+
+const appBase = ['store', 'api', 'services', 'theme', 'i18n'].map(
+  name => `./src/${name}`,
+);
+
+// Imports run one way: each `target` may not import its `from`.
+const zones = [
+  { target: './rules', from: ['./src', './server'] },
+  { target: './src', from: './server' },
+  { target: './server', from: './src' },
+  {
+    target: './server/platform',
+    from: ['./server/modules', './server/workflows'],
+  },
+  { target: './server/modules', from: './server/workflows' },
+  ...apartFromSiblings('server/modules'),
+  {
+    target: ['./src/screens', './src/components', './src/hooks', ...appBase],
+    from: './src/navigation',
+  },
+  {
+    target: ['./src/components', './src/hooks', ...appBase],
+    from: './src/screens',
+  },
+  { target: appBase, from: ['./src/components', './src/hooks'] },
+  { target: './src/screens', from: './src/api' },
+  ...apartFromSiblings('src/screens'),
+];
+
+module.exports = {
+  root: true,
+  extends: ['eslint:recommended', '@react-native'],
+  plugins: ['import'],
+  env: { es2022: true },
+  globals: { globalThis: 'readonly' },
+  ignorePatterns: ['dist', 'android', 'ios', '!.ci'],
+  settings: {
+    'import/resolver': { node: { extensions: ['.js', '.web.js'] } },
+  },
+  rules: {
+    'import/no-restricted-paths': ['error', { zones }],
+    'no-unused-vars': [
+      'error',
+      { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+    ],
+    'react/react-in-jsx-scope': 'off',
+  },
+  overrides: [
+    {
+      files: ['{server,rules,bench,scripts,test,web,.ci}/**', '*.cjs'],
+      env: { node: true },
+    },
+    {
+      files: ['**/*.web.js', '{web,test/browser,test/support,bench}/**'],
+      env: { browser: true },
+    },
+    { files: ['test/{support,acceptance}/**'], env: { jest: true } },
+    {
+      files: ['src/screens/**'],
+      rules: { 'no-restricted-imports': ['error', 'axios'] },
+    },
+  ],
+};
