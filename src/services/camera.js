@@ -1,0 +1,42 @@
+import { Linking, Platform } from 'react-native';
+import { launchCamera } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
+import { PHOTO_MAX_SIDE, PHOTO_QUALITY } from './photoSize';
+
+/**
+ * Opens the 'back' or 'front' camera. Resolves to `{ status: 'taken', uri }`,
+ * or to a `status` alone: 'cancelled', 'denied' (offer `openSettings`) or
+ * 'failed'. The photo is a shrunken JPEG that never reaches the gallery.
+ */
+export const takePhoto = async ({ facing = 'back' } = {}) => {
+  // The picker never asks: without permission it fails on Android, and shows
+  // a black viewfinder on iOS.
+  const permission = await request(
+    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
+  );
+  if (permission !== RESULTS.GRANTED) {
+    return { status: permission === RESULTS.UNAVAILABLE ? 'failed' : 'denied' };
+  }
+
+  const { didCancel, errorCode, assets } = await launchCamera({
+    mediaType: 'photo',
+    cameraType: facing,
+    maxWidth: PHOTO_MAX_SIDE,
+    maxHeight: PHOTO_MAX_SIDE,
+    quality: PHOTO_QUALITY,
+    saveToPhotos: false,
+  });
+  if (didCancel) {
+    return { status: 'cancelled' };
+  }
+  return errorCode
+    ? { status: 'failed' }
+    : { status: 'taken', uri: assets[0].uri };
+};
+
+/** Adds a taken photo to an upload as the file part `name`. */
+export const appendPhoto = (formData, name, { uri }) =>
+  formData.append(name, { uri, name: `${name}.jpg`, type: 'image/jpeg' });
+
+/** Opens this app's page in the phone's settings. */
+export const openSettings = () => Linking.openSettings();

@@ -1,0 +1,34 @@
+import { Platform } from 'react-native';
+import { tryOpening } from './links';
+
+/** The choices of `app`. 'device' is the phone's own maps app. */
+export const DIRECTIONS_APPS = ['device', 'google', 'waze'];
+
+// A geo link ends its label at a bracket, which encodeURIComponent leaves alone.
+const geoLabel = name =>
+  encodeURIComponent(name).replace(/\(/g, '%28').replace(/\)/g, '%29');
+
+/** The link to a place for an app on 'ios', 'android' or 'web'. */
+export const directionsLink = ({
+  app = 'device',
+  platform,
+  lat,
+  lng,
+  name,
+}) => {
+  const point = `${lat},${lng}`;
+  if (app === 'waze') {
+    return `https://waze.com/ul?ll=${point}&navigate=yes`;
+  }
+  if (app === 'device' && platform === 'ios') {
+    return `https://maps.apple.com/?daddr=${point}`;
+  }
+  if (app === 'device' && platform === 'android') {
+    return `geo:${point}?q=${point}${name ? `(${geoLabel(name)})` : ''}`;
+  }
+  return `https://www.google.com/maps/dir/?api=1&destination=${point}`;
+};
+
+/** Takes `{ app, lat, lng, name }` and resolves to whether anything opened. */
+export const openDirections = destination =>
+  tryOpening(directionsLink({ ...destination, platform: Platform.OS }));

@@ -1,0 +1,76 @@
+// The phone's notification tray. No other file knows notifee.
+import notifee, {
+  AndroidImportance,
+  AndroidVisibility,
+  EventType,
+  TriggerType,
+} from '@notifee/react-native';
+import i18next from 'i18next';
+import { Platform } from 'react-native';
+
+// notifee reads Android's title and body as HTML.
+const asText = text =>
+  Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
+
+const toNotifee = async ({ id, title, body, kind, reservationId }) => ({
+  id,
+  title: asText(title),
+  body: asText(body),
+  data: reservationId ? { kind, reservationId } : { kind },
+  android: {
+    channelId: await notifee.createChannel({
+      id: 'updates',
+      name: i18next.t('device.notificationChannel'),
+      importance: AndroidImportance.HIGH,
+    }),
+    smallIcon: 'ic_notification',
+    visibility: AndroidVisibility.PRIVATE,
+    pressAction: { id: 'default' },
+  },
+  ios: { sound: 'default' },
+});
+
+export const show = async notification =>
+  notifee.displayNotification(await toNotifee(notification));
+
+export const schedule = async (notification, timestamp) =>
+  notifee.createTriggerNotification(await toNotifee(notification), {
+    type: TriggerType.TIMESTAMP,
+    timestamp,
+  });
+
+export const cancel = id => notifee.cancelNotification(id);
+
+export const cancelAll = () => notifee.cancelAllNotifications();
+
+export const requestPermission = () => notifee.requestPermission();
+
+/** Call once, as the bundle loads: Android may run it with no screen. */
+export const watchTaps = onTap => {
+  // The tap that starts the app can come both as an event and as the initial
+  // notification.
+  let startingTapHeard = false;
+  let startingId = null;
+
+  const onEvent = async ({ type, detail: { notification } }) => {
+    if (type !== EventType.PRESS) {
+      return;
+    }
+    const repeated = notification.id === startingId;
+    startingTapHeard = true;
+    startingId = null;
+    if (!repeated) {
+      onTap(notification.data);
+    }
+  };
+  notifee.onForegroundEvent(onEvent);
+  notifee.onBackgroundEvent(onEvent);
+  notifee.getInitialNotification().then(initial => {
+    if (initial && !startingTapHeard) {
+      startingId = initial.notification.id;
+      onTap(initial.notification.data);
+    }
+  });
+};

@@ -1,0 +1,18 @@
+import { tryOpening } from './links';
+
+export { copyText, shareText } from './shareSheet';
+
+/** Opens the dialer, and resolves to whether it opened. */
+export const callPhone = async phone => {
+  // An extension's digits would dial another number.
+  const [number] = phone.split(/x|ext|#/i);
+  const digits = number.replace(/[^\d+]/g, '');
+  return digits !== '' && tryOpening(`tel:${digits}`);
+};
+
+/**
+ * Opens a web page, and resolves to whether it opened. Addresses come from
+ * stores' files, so any other kind of link is refused.
+ */
+export const openLink = async url =>
+  /^https?:\/\/\S+$/i.test(url) && tryOpening(url);

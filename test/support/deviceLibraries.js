@@ -1,0 +1,174 @@
+// Stand-ins for the native libraries, all reading and writing the one `phone`.
+import { createElement, useEffect, useState } from 'react';
+import { Platform, View } from 'react-native';
+import { listen, networkState, phone, prompt } from './deviceState';
+
+const withDefault = (main, named) => ({
+  __esModule: true,
+  default: main,
+  ...named,
+});
+
+const viewNamed = testID => props => createElement(View, { testID, ...props });
+
+export const asyncStorage = withDefault({
+  getItem: async key => phone.storage.get(key) ?? null,
+  setItem: async (key, value) => {
+    phone.storage.set(key, value);
+  },
+  removeItem: async key => {
+    phone.storage.delete(key);
+  },
+  removeMany: async keys => keys.forEach(key => phone.storage.delete(key)),
+  getAllKeys: async () => [...phone.storage.keys()],
+  clear: async () => phone.storage.clear(),
+});
+
+export const keychain = {
+  ACCESSIBLE: {
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY:
+      'AccessibleAfterFirstUnlockThisDeviceOnly',
+  },
+  getGenericPassword: async ({ service }) =>
+    phone.keychain.get(service) ?? false,
+  setGenericPassword: async (username, password, options) =>
+    phone.keychain.set(options.service, { username, password, ...options }),
+  resetGenericPassword: async ({ service }) => phone.keychain.delete(service),
+};
+
+const netInfoCalls = {
+  configure: () => {},
+  fetch: async () => networkState(),
+  refresh: async () => networkState(),
+  addEventListener: listener => {
+    listener(networkState());
+    return listen('network', listener);
+  },
+  useNetInfo: () => {
+    const [state, setState] = useState(networkState);
+    useEffect(() => listen('network', setState), []);
+    return state;
+  },
+};
+export const netInfo = withDefault(netInfoCalls, netInfoCalls);
+
+export const permissions = {
+  PERMISSIONS: { IOS: { CAMERA: 'camera' }, ANDROID: { CAMERA: 'camera' } },
+  RESULTS: { GRANTED: 'granted', UNAVAILABLE: 'unavailable' },
+  request: async name => (prompt(name) ? 'granted' : 'blocked'),
+};
+
+export const imagePicker = {
+  launchCamera: async options => {
+    phone.cameraLaunches.push(options);
+    const bytes = phone.nextPhotos.shift();
+    if (!bytes) {
+      return { didCancel: true };
+    }
+    const uri = `file:///cache/photo-${phone.files.size}.jpg`;
+    phone.files.set(uri, bytes);
+    return { assets: [{ uri, type: 'image/jpeg', fileSize: bytes.length }] };
+  },
+};
+
+export const geolocation = withDefault({
+  getCurrentPosition: (found, failed) => {
+    if (!prompt('location')) {
+      failed({ code: 1 });
+    } else if (!phone.position) {
+      failed({ code: 3 });
+    } else {
+      const { lat, lng } = phone.position;
+      found({ coords: { latitude: lat, longitude: lng } });
+    }
+  },
+});
+
+const without = (notifications, id) =>
+  notifications.filter(notification => notification.id !== id);
+
+const asDisplayed = notification => {
+  const read = html =>
+    Platform.OS === 'android'
+      ? html
+          .replace(/<[^>]*>/g, '')
+          .replace(/&lt;/g, '<')
+          .replace(/&amp;/g, '&')
+      : html;
+  const { title, body } = notification;
+  return { ...notification, title: read(title), body: read(body) };
+};
+
+export const notifee = withDefault(
+  {
+    createChannel: async ({ id }) => id,
+    requestPermission: async () => ({
+      authorizationStatus: Number(prompt('notifications')),
+    }),
+    displayNotification: async notification => {
+      if (phone.permissions.notifications === 'granted') {
+        phone.shownNotifications = [
+          ...without(phone.shownNotifications, notification.id),
+          asDisplayed(notification),
+        ];
+      }
+    },
+    createTriggerNotification: async (notification, { timestamp }) => {
+      phone.scheduledNotifications = [
+        ...without(phone.scheduledNotifications, notification.id),
+        { ...asDisplayed(notification), at: timestamp },
+      ];
+    },
+    cancelNotification: async id => {
+      phone.shownNotifications = without(phone.shownNotifications, id);
+      phone.scheduledNotifications = without(phone.scheduledNotifications, id);
+    },
+    cancelAllNotifications: async () => {
+      phone.shownNotifications = [];
+      phone.scheduledNotifications = [];
+    },
+    getInitialNotification: async () => {
+      const notification = phone.initialNotification;
+      phone.initialNotification = null;
+      return notification && { notification };
+    },
+    onForegroundEvent: listener => listen('foregroundTap', listener),
+    onBackgroundEvent: listener => listen('backgroundTap', listener),
+  },
+  {
+    AndroidImportance: { HIGH: 4 },
+    AndroidVisibility: { PRIVATE: 0 },
+    EventType: { PRESS: 1 },
+    TriggerType: { TIMESTAMP: 0 },
+  },
+);
+
+export const deviceInfo = withDefault({
+  getModel: () => 'Test Phone',
+  getSystemVersion: () => '18.0',
+  getVersion: () => '1.0.0',
+});
+
+export const clipboard = withDefault({
+  setString: text => {
+    phone.clipboard = text;
+  },
+});
+
+const DateTimePicker = props => {
+  useEffect(() => {
+    phone.datePicker = props;
+    return () => {
+      phone.datePicker = null;
+    };
+  });
+  return null;
+};
+export const dateTimePicker = withDefault(DateTimePicker);
+
+export const linearGradient = withDefault(View);
+
+export const maps = withDefault(viewNamed('map'), {
+  Circle: viewNamed('map-circle'),
+  Marker: viewNamed('map-marker'),
+});
