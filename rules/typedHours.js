@@ -56,7 +56,7 @@ function canMeanTwoThings(from, to) {
   const isMorning =
     to.minute &&
     toClock(from) < toClock(to) &&
-    (from.hour >= 10 || to.hour === 12);
+    (from.isPlainly24Hour || from.hour >= 10 || to.hour === 12);
   return from.hour <= 12 && !isMorning;
 }
 
