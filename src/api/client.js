@@ -1,0 +1,61 @@
+import axios from 'axios';
+import { apiUrl } from '../services/apiAddress';
+import { ApiError, isUnanswered, toApiError } from './errors';
+
+const TIMEOUT_MS = 15_000;
+
+/** Calls resolve with the response's body, and reject with an ApiError. */
+export const api = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS });
+
+let session = null;
+const unansweredListeners = new Set();
+
+/** `{ token, onRefused }` signs every later call; null stops that. */
+export function setApiSession(next) {
+  session = next;
+}
+
+export function onUnanswered(listener) {
+  unansweredListeners.add(listener);
+  return () => unansweredListeners.delete(listener);
+}
+
+const bearer = () => session && `Bearer ${session.token}`;
+
+// An answer meant for one user must not reach, or sign out, the next.
+function rejectIfSessionEnded(config) {
+  const sent = config?.headers.Authorization;
+  if (sent && sent !== bearer()) {
+    throw new ApiError({ code: 'cancelled', message: 'The session ended.' });
+  }
+}
+
+api.interceptors.request.use(
+  config => {
+    if (session && !config.anonymous) {
+      config.headers.Authorization = bearer();
+    }
+    return config;
+  },
+  null,
+  // Signing out sends its call and drops the token in the same tick.
+  { synchronous: true },
+);
+
+api.interceptors.response.use(
+  response => {
+    rejectIfSessionEnded(response.config);
+    return response.data;
+  },
+  failure => {
+    rejectIfSessionEnded(failure.config);
+    const error = toApiError(failure);
+    if (error.status === 401 && failure.config.headers.Authorization) {
+      session.onRefused();
+    }
+    if (isUnanswered(error)) {
+      unansweredListeners.forEach(listener => listener());
+    }
+    throw error;
+  },
+);

@@ -1,0 +1,61 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useDispatch, useSelector } from 'react-redux';
+import { api } from '../api/client';
+import { meQuery } from '../api/queryClient';
+import { beginSession, endSession, signOut } from '../store/lifecycle';
+import { selectUser } from '../store/session';
+
+/** The signed-in user, or null. It follows the query `['me']`. */
+export const useUser = () => useSelector(selectUser);
+
+function useEntry(path) {
+  const dispatch = useDispatch();
+  return useMutation({
+    async mutationFn(body) {
+      const session = await api.post(path, body, { anonymous: true });
+      await dispatch(beginSession(session));
+      return session.user;
+    },
+  });
+}
+
+export const useSignUp = () => useEntry('/auth/signup');
+
+/** Takes `{ email, password }`. */
+export const useSignIn = () => useEntry('/auth/login');
+
+export function useSignOut() {
+  const dispatch = useDispatch();
+  return useMutation({ mutationFn: () => dispatch(signOut()) });
+}
+
+/** Takes `{ email }`. */
+export const useRequestReset = () =>
+  useMutation({ mutationFn: body => api.post('/auth/reset-requests', body) });
+
+/** Takes `{ email, code, password }`. */
+export const useResetPassword = () =>
+  useMutation({ mutationFn: body => api.post('/auth/resets', body) });
+
+/** Takes the fields to change. */
+export function useUpdateMe() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: changes => api.patch('/me', changes),
+    async onSuccess(user) {
+      await queryClient.cancelQueries({ queryKey: meQuery.queryKey });
+      queryClient.setQueryData(meQuery.queryKey, user);
+    },
+  });
+}
+
+/** Takes `{ password }`. */
+export function useDeleteAccount() {
+  const dispatch = useDispatch();
+  return useMutation({
+    async mutationFn(body) {
+      await api.delete('/me', { data: body });
+      await dispatch(endSession());
+    },
+  });
+}

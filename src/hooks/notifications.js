@@ -1,0 +1,111 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useSelector, useStore } from 'react-redux';
+import { api } from '../api/client';
+import { followNotifications } from '../api/notificationFeed';
+import { PushService } from '../services/push';
+import { notificationsSeen } from '../store/session';
+import { useUser } from './account';
+import { useOnline } from './connection';
+
+// A notification refreshes every query but these, by the key's first part.
+const NEVER_AFFECTED = ['health', 'state', 'places', 'menu'];
+
+const PROFILE_SCREENS = {
+  id: 'IdCapture',
+  id_expiring: 'IdCapture',
+  card: 'MedicalCard',
+  card_expiring: 'MedicalCard',
+};
+
+const RESERVATION_SCREENS = {
+  customer: ['OrdersTab', 'Reservation'],
+  driver: ['JobsTab', 'Job'],
+  reviewer: ['DispatchTab', 'DispatchOrder'],
+};
+
+function destinationOf({ kind, reservationId }, role) {
+  if (reservationId) {
+    const [tab, screen] = RESERVATION_SCREENS[role];
+    return { tab, screen, params: { reservationId } };
+  }
+  const screen = role === 'customer' && PROFILE_SCREENS[kind];
+  return screen ? { tab: 'ProfileTab', screen } : null;
+}
+
+function useFeed(userId) {
+  const store = useStore();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (!userId) {
+      return undefined;
+    }
+    let timer;
+    const predicate = query => !NEVER_AFFECTED.includes(query.queryKey[0]);
+    // A catch-up brings many at once, and one refresh serves them all.
+    const refresh = () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => queryClient.invalidateQueries({ predicate }));
+    };
+    const stops = [
+      PushService.onMessage(refresh),
+      followNotifications({
+        userId,
+        lastSeen: {
+          read: () => store.getState().session.lastNotificationId,
+          write: id => store.dispatch(notificationsSeen(id)),
+        },
+        onNotification: PushService.deliver,
+        onRejoin: refresh,
+      }),
+      () => clearTimeout(timer),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [userId, store, queryClient]);
+}
+
+function useRegistration() {
+  const pushToken = useSelector(state => state.session.pushToken);
+  const isOnline = useOnline();
+  useEffect(() => {
+    if (pushToken && isOnline) {
+      PushService.register(pushToken)
+        .then(registration => api.post('/push-registrations', registration))
+        // The socket delivers without it, and the next start registers again.
+        .catch(() => {});
+    }
+  }, [pushToken, isOnline]);
+}
+
+function useTaps(navigationRef, role) {
+  useEffect(() => {
+    if (!role) {
+      return undefined;
+    }
+    let waiting = null;
+    const open = () => {
+      if (waiting && navigationRef.isReady()) {
+        const { tab, ...target } = waiting;
+        waiting = null;
+        // `initial: false` keeps the tab's first screen beneath, for Back.
+        navigationRef.navigate(tab, { ...target, initial: false });
+      }
+    };
+    const stops = [
+      navigationRef.addListener('ready', open),
+      PushService.onTap(tap => {
+        waiting = destinationOf(tap, role);
+        open();
+      }),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [navigationRef, role]);
+}
+
+/** Runs push for whoever is signed in. Call it once, inside DataProvider. */
+export function useNotifications(navigationRef) {
+  const user = useUser();
+  useFeed(user?.id);
+  useRegistration();
+  useTaps(navigationRef, user?.role);
+}

@@ -1,0 +1,60 @@
+import storage from '@react-native-async-storage/async-storage';
+import { combineReducers, configureStore, isAnyOf } from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import cart from './cart';
+import clock from './clock';
+import { versioning } from './migrations';
+import offlineIndex from './offlineIndex';
+import outbox from './outbox';
+import preferences from './preferences';
+import session, { signedIn, signedOut } from './session';
+
+const slices = combineReducers({
+  session,
+  cart,
+  preferences,
+  offlineIndex,
+  outbox,
+  clock,
+});
+
+const SAVED = [
+  'session',
+  'cart',
+  'preferences',
+  'offlineIndex',
+  'outbox',
+  'clock',
+];
+
+const changesUser = isAnyOf(signedIn, signedOut);
+
+// Only the slices named here pass from one user to the next.
+const rootReducer = (state, action) =>
+  slices(
+    changesUser(action) ? { outbox: state.outbox, clock: state.clock } : state,
+    action,
+  );
+
+/** `services` is the third argument of every thunk. */
+export const createStore = services =>
+  configureStore({
+    reducer: persistReducer(
+      {
+        key: 'app',
+        storage,
+        whitelist: SAVED,
+        // The default gives up on a slow disk, then saves over what it holds.
+        timeout: 0,
+        ...versioning(),
+      },
+      rootReducer,
+    ),
+    middleware: defaults =>
+      defaults({
+        thunk: { extraArgument: services },
+        // redux-persist's own actions carry functions.
+        serializableCheck: false,
+        immutableCheck: false,
+      }),
+  });

@@ -1,0 +1,28 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const slice = createSlice({
+  name: 'preferences',
+  initialState: {
+    addressId: null,
+    area: null,
+    mapsApp: null,
+  },
+  reducers: {
+    addressChosen(state, { payload: addressId }) {
+      state.addressId = addressId;
+      state.area = null;
+    },
+    /** A typed address, town or ZIP to browse from: `{ line, lat, lng }`. */
+    areaChosen(state, { payload: area }) {
+      state.addressId = null;
+      state.area = area;
+    },
+    mapsAppChosen(state, { payload: mapsApp }) {
+      state.mapsApp = mapsApp;
+    },
+  },
+});
+
+export const { addressChosen, areaChosen, mapsAppChosen } = slice.actions;
+export const selectPreferences = state => state.preferences;
+export default slice.reducer;
