@@ -1,0 +1,78 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { TOUCH_TARGET, radius, space, usePalette } from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const KINDS = {
+  primary: { ground: 'primary', ink: 'onPrimary' },
+  secondary: { ground: 'tint', ink: 'primary' },
+  quiet: { ink: 'primary' },
+  danger: { ground: 'error', ink: 'onPrimary' },
+  caution: { ground: 'errorTint', ink: 'error' },
+  glass: { ground: 'glass', ink: 'onHeader' },
+};
+
+/** While `busy` it shows a spinner and ignores presses. */
+const Button = ({
+  label,
+  kind = 'primary',
+  icon,
+  small,
+  busy,
+  disabled,
+  style,
+  ...props
+}) => {
+  const palette = usePalette();
+  const { ground, ink } = KINDS[kind];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={busy}
+      disabled={Boolean(disabled || busy)}
+      style={[
+        styles.button,
+        small && styles.small,
+        { backgroundColor: palette[ground] },
+        style,
+      ]}
+      {...props}
+    >
+      {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
+      {icon && !busy && <Icon name={icon} size={small ? 18 : 20} color={ink} />}
+      <Text
+        variant={small ? 'label' : 'strong'}
+        color={ink}
+        center
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+};
+
+export default Button;
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    minHeight: 54,
+    minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.sm,
+    borderRadius: radius.field,
+  },
+  small: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.md,
+    gap: 6,
+    borderRadius: radius.tile,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, toneColors, usePalette } from '../theme';
+import Button from './Button';
+import Icon from './Icon';
+import Text from './Text';
+
+export const TONE_ICONS = {
+  primary: 'information-outline',
+  neutral: 'information-outline',
+  info: 'information-outline',
+  success: 'check-circle-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+};
+
+/** Says what happened, and with `action` (Button props) what to do about it. */
+const Notice = ({
+  tone = 'info',
+  icon,
+  title,
+  message,
+  action,
+  style,
+  children,
+}) => {
+  const palette = usePalette();
+  const { ink, ground } = toneColors(palette, tone);
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor: ground }, style]}
+    >
+      <Icon name={icon ?? TONE_ICONS[tone]} size={20} color={ink} />
+      <View style={styles.words}>
+        {Boolean(title) && (
+          <Text variant="strong" style={{ color: ink }}>
+            {title}
+          </Text>
+        )}
+        {Boolean(message) && <Text variant="caption">{message}</Text>}
+        {children}
+        {action && (
+          <Button
+            kind="secondary"
+            small
+            style={[styles.action, { backgroundColor: palette.surface }]}
+            {...action}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+export default Notice;
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 10,
+    padding: 14,
+    borderRadius: radius.field,
+  },
+  words: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', marginTop: space.sm },
+});

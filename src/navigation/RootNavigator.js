@@ -1,0 +1,94 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { Suspense, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CrashBoundary, DialogHost, ToastHost } from '../components';
+import { useUser } from '../hooks/account';
+import { useNotifications } from '../hooks/notifications';
+import onboardingScreens from '../screens/onboarding/screens';
+import { PaletteProvider, usePalette } from '../theme';
+import CustomerTabs from './CustomerTabs';
+import { linking } from './linking';
+import ScreenStack from './ScreenStack';
+import { DriverTabs, ReviewerTabs } from './staff';
+
+const TABS_BY_ROLE = {
+  customer: CustomerTabs,
+  driver: DriverTabs,
+  reviewer: ReviewerTabs,
+};
+
+const AFTER_SIGN_UP = {
+  routes: [
+    {
+      name: 'HomeTab',
+      state: { routes: [{ name: 'Home' }, { name: 'IdCapture' }] },
+    },
+  ],
+};
+
+const useNavigationTheme = () => {
+  const { isDark, page } = usePalette();
+  return useMemo(() => {
+    const base = isDark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: page } };
+  }, [isDark, page]);
+};
+
+const Session = ({ role, initialState, onRoute }) => {
+  const { t } = useTranslation();
+  const navigationRef = useNavigationContainerRef();
+  const theme = useNavigationTheme();
+  useNotifications(navigationRef);
+  const Tabs = TABS_BY_ROLE[role];
+  return (
+    <>
+      <NavigationContainer
+        ref={navigationRef}
+        theme={theme}
+        linking={linking}
+        initialState={initialState}
+        documentTitle={{ formatter: () => t('common.appName') }}
+        onStateChange={() => onRoute(navigationRef.getCurrentRoute()?.name)}
+      >
+        <Suspense>
+          {Tabs ? (
+            <Tabs />
+          ) : (
+            <ScreenStack screens={onboardingScreens} root="AgeGate" />
+          )}
+        </Suspense>
+      </NavigationContainer>
+      <DialogHost />
+    </>
+  );
+};
+
+/** The one switch: signed out, or the user's role. Each user gets a fresh navigator. */
+const RootNavigator = () => {
+  const user = useUser();
+  const [isSigningUp, setSigningUp] = useState(false);
+  return (
+    <PaletteProvider role={user?.role}>
+      <CrashBoundary>
+        <Session
+          key={user?.id}
+          role={user?.role}
+          initialState={
+            isSigningUp && user?.verifyStatus === 'none'
+              ? AFTER_SIGN_UP
+              : undefined
+          }
+          onRoute={name => setSigningUp(name === 'SignUp')}
+        />
+      </CrashBoundary>
+      <ToastHost />
+    </PaletteProvider>
+  );
+};
+
+export default RootNavigator;

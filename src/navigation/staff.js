@@ -1,0 +1,2 @@
+export { default as DriverTabs } from './DriverTabs';
+export { default as ReviewerTabs } from './ReviewerTabs';

@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+import { useColorScheme } from 'react-native';
+import { palettes } from './palettes';
+
+const PaletteContext = createContext(palettes.customer.light);
+
+export const PaletteProvider = ({ role = 'customer', children }) => {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <PaletteContext value={palettes[role][scheme]}>{children}</PaletteContext>
+  );
+};
+
+export const usePalette = () => useContext(PaletteContext);

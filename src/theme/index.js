@@ -1,0 +1,10 @@
+export {
+  COLUMN_WIDTH,
+  TOUCH_TARGET,
+  fonts,
+  radius,
+  space,
+  typography,
+} from './metrics';
+export { PaletteProvider, usePalette } from './PaletteProvider';
+export { palettes, toneColors } from './palettes';
