@@ -1,0 +1,17 @@
+export { exportStores } from './exportStores.js';
+export { importStores } from './importStores.js';
+export {
+  findStore,
+  findStoreByLicense,
+  listStores,
+  lockStore,
+} from './queries.js';
+export { saveStores } from './saveStores.js';
+export { cachedPerStore } from './storeCache.js';
+export { hoursOf } from './storeColumns.js';
+export { parseStoreRow } from './storeRow.js';
+export {
+  bookableSlots,
+  firstBookableSlot,
+  isWithinDeliveryHours,
+} from './storeSlots.js';

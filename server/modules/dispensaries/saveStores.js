@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { afterCommit, transact } from '../../platform/database.js';
+import { listStores } from './queries.js';
+import { toColumns, toRecord } from './storeColumns.js';
+
+export const licenseKey = store => store.licenseNumber.toUpperCase();
+
+// Sealing gives new bytes each time, so the secret is compared opened.
+function feedHeaderChange(vault, store, record) {
+  const current = store?.feedHeaderSealed
+    ? vault.open(store.feedHeaderSealed).toString()
+    : null;
+  const kept = record.feedUrl === null ? null : current;
+  const { feedHeader = kept } = record;
+  return feedHeader === current
+    ? {}
+    : { feedHeaderSealed: feedHeader && vault.seal(feedHeader) };
+}
+
+async function addStore(trx, { vault }, record) {
+  const id = randomUUID();
+  await trx
+    .insertInto('dispensaries')
+    .values({
+      id,
+      infoVersion: 0,
+      menuVersion: 0,
+      ...toColumns(record),
+      ...feedHeaderChange(vault, undefined, record),
+    })
+    .execute();
+  return { id, outcome: 'added' };
+}
+
+async function updateStore(trx, { vault }, store, record) {
+  const columns = Object.entries(toColumns({ ...toRecord(store), ...record }));
+  const changes = {
+    ...Object.fromEntries(
+      columns.filter(([name, value]) => value !== store[name]),
+    ),
+    ...feedHeaderChange(vault, store, record),
+  };
+  if (Object.keys(changes).length === 0) {
+    return { id: store.id, outcome: 'unchanged' };
+  }
+  await trx
+    .updateTable('dispensaries')
+    .set(eb => ({ ...changes, infoVersion: eb('infoVersion', '+', 1) }))
+    .where('id', '=', store.id)
+    .execute();
+  return { id: store.id, outcome: 'changed' };
+}
+
+/**
+ * Adds or updates stores by license number, all or none. A field that a record
+ * leaves out keeps its value. Gives `{ id, outcome }` for each record, in order.
+ */
+export const saveStores = (context, records) =>
+  transact(context.db, async trx => {
+    const byLicense = new Map(records.map(each => [licenseKey(each), each]));
+    const results = new Map();
+    for (const store of await listStores(trx)) {
+      const key = licenseKey(store);
+      if (byLicense.has(key)) {
+        const record = byLicense.get(key);
+        results.set(key, await updateStore(trx, context, store, record));
+      }
+    }
+    for (const [key, record] of byLicense) {
+      if (!results.has(key)) {
+        results.set(key, await addStore(trx, context, record));
+      }
+    }
+    for (const { id, outcome } of results.values()) {
+      if (outcome !== 'unchanged') {
+        afterCommit(trx, () => context.catalog.touch(id));
+      }
+    }
+    return records.map(record => results.get(licenseKey(record)));
+  });

@@ -1,0 +1,70 @@
+// A store record has the file's fields; a table row packs its hours as JSON.
+import { WEEKDAYS } from '../../../rules/periods.js';
+import { deliveryField } from './storeRow.js';
+
+const DEFAULT_SLOT_CAPACITY = 10;
+
+const PLAIN_FIELDS = [
+  'name',
+  'licenseNumber',
+  'licenseType',
+  'address',
+  'lat',
+  'lng',
+  'phone',
+  'deliveryRadiusKm',
+  'slotCapacity',
+  'feedUrl',
+  'licenseExpiresOn',
+  'website',
+  'parking',
+  'accessibility',
+];
+
+const plainFieldsOf = source =>
+  Object.fromEntries(PLAIN_FIELDS.map(name => [name, source[name] ?? null]));
+
+const toJson = value => (value ? JSON.stringify(value) : null);
+
+/** A row's hours, as `rules/hours.js` takes them. */
+export const hoursOf = store => ({
+  hours: JSON.parse(store.hours),
+  deliveryHours: JSON.parse(store.deliveryHours),
+  exceptions: JSON.parse(store.exceptions),
+});
+
+export function toRecord(store) {
+  const { hours, deliveryHours, exceptions } = hoursOf(store);
+  const days = WEEKDAYS.flatMap(day => [
+    [day, hours?.[day] ?? null],
+    [deliveryField(day), deliveryHours?.[day] ?? null],
+  ]);
+  return {
+    ...plainFieldsOf(store),
+    ...Object.fromEntries(days),
+    exceptions,
+    payments: JSON.parse(store.payments),
+    active: Boolean(store.active),
+  };
+}
+
+export function toColumns(record) {
+  const hours = WEEKDAYS.map(day => [day, record[day] ?? []]);
+  const deliveryHours = WEEKDAYS.map(day => [
+    day,
+    record[deliveryField(day)],
+  ]).filter(([, periods]) => periods);
+  return {
+    ...plainFieldsOf(record),
+    slotCapacity: record.slotCapacity ?? DEFAULT_SLOT_CAPACITY,
+    hours: toJson(
+      WEEKDAYS.some(day => record[day]) && Object.fromEntries(hours),
+    ),
+    deliveryHours: toJson(
+      deliveryHours.length && Object.fromEntries(deliveryHours),
+    ),
+    exceptions: toJson(record.exceptions),
+    payments: toJson(record.payments),
+    active: Number(record.active ?? true),
+  };
+}

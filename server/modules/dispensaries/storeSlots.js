@@ -1,0 +1,40 @@
+import { isLicensedOn } from '../../../rules/licensing.js';
+import {
+  BOOKING_DAYS,
+  isDeliverySlot,
+  isWithinBookingWindow,
+  slotAt,
+  slotStarts,
+} from '../../../rules/slots.js';
+import { cachedPerStore } from './storeCache.js';
+import { hoursOf } from './storeColumns.js';
+
+const comingSlots = cachedPerStore(({ profile }, store, today) => {
+  const zone = profile.timeZone;
+  return slotStarts(hoursOf(store), {
+    zone,
+    fromDate: today,
+    days: BOOKING_DAYS,
+  })
+    .map(start => slotAt(zone, start))
+    .filter(slot => isLicensedOn(store, slot.date));
+});
+
+/** `[{ start, date, dayLabel, timeLabel }]` that the hours allow, full or not. */
+export function bookableSlots(context, store) {
+  const now = context.clock.now();
+  return comingSlots(context, store).filter(slot =>
+    isWithinBookingWindow(slot.start, now),
+  );
+}
+
+/** The first bookable slot that `isFree` accepts, without listing the rest. */
+export function firstBookableSlot(context, store, isFree) {
+  const now = context.clock.now();
+  return comingSlots(context, store).find(
+    slot => isWithinBookingWindow(slot.start, now) && isFree(slot),
+  );
+}
+
+export const isWithinDeliveryHours = ({ profile }, store, slotStart) =>
+  isDeliverySlot(hoursOf(store), profile.timeZone, slotStart);
