@@ -24,6 +24,9 @@ jest.mock('react-native-linear-gradient', () => mockLibrary('linearGradient'));
 jest.mock('react-native-maps', () => mockLibrary('maps'));
 jest.mock('react-native-permissions', () => mockLibrary('permissions'));
 
+// What metro.config.cjs writes into a bundle.
+globalThis.buildSettings ??= { apiUrl: 'http://127.0.0.1', hasMapsKey: true };
+
 Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
 AppState.addEventListener = (event, listener) => ({
   remove: event === 'change' ? listen('appState', listener) : () => {},

@@ -11,17 +11,33 @@ const withDefault = (main, named) => ({
 
 const viewNamed = testID => props => createElement(View, { testID, ...props });
 
-export const asyncStorage = withDefault({
-  getItem: async key => phone.storage.get(key) ?? null,
-  setItem: async (key, value) => {
-    phone.storage.set(key, value);
-  },
-  removeItem: async key => {
-    phone.storage.delete(key);
-  },
-  removeMany: async keys => keys.forEach(key => phone.storage.delete(key)),
-  getAllKeys: async () => [...phone.storage.keys()],
-  clear: async () => phone.storage.clear(),
+// Every database is in `phone.storage`, under keys of the form "database/key".
+const createAsyncStorage = database => {
+  const prefix = `${database}/`;
+  const keys = () =>
+    [...phone.storage.keys()]
+      .filter(key => key.startsWith(prefix))
+      .map(key => key.slice(prefix.length));
+  const get = key => phone.storage.get(prefix + key) ?? null;
+  const set = ([key, value]) => {
+    phone.storage.set(prefix + key, value);
+  };
+  const remove = key => {
+    phone.storage.delete(prefix + key);
+  };
+  return {
+    getItem: async key => get(key),
+    setItem: async (key, value) => set([key, value]),
+    removeItem: async key => remove(key),
+    getMany: async some => Object.fromEntries(some.map(key => [key, get(key)])),
+    setMany: async entries => Object.entries(entries).forEach(set),
+    removeMany: async some => some.forEach(remove),
+    getAllKeys: async () => keys(),
+    clear: async () => keys().forEach(remove),
+  };
+};
+export const asyncStorage = withDefault(createAsyncStorage('legacy'), {
+  createAsyncStorage,
 });
 
 export const keychain = {

@@ -6,9 +6,8 @@ export default {
   },
   map: {
     store: 'Map of {{name}}',
-    radius: 'It delivers within {{miles}} miles.',
+    storeAndArea: 'Map of {{name}}, which delivers within {{miles}} miles',
     home: 'Your address',
-    deliveryArea: 'Delivery area',
     scale: '{{miles}} mi',
   },
   zoom: {

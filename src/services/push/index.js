@@ -1,8 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { describeDevice } from './deviceDetails';
 import * as tray from './tray';
 
+// Apart from the app's storage, because it outlasts signing out.
+const deviceStorage = createAsyncStorage('device');
 const ASKED_KEY = 'askedForNotifications';
 
 const messageHandlers = new Set();
@@ -76,8 +78,8 @@ export const PushService = {
    * "denied" before anyone has asked, so only our own record can tell.
    */
   async askPermission() {
-    if (!(await AsyncStorage.getItem(ASKED_KEY))) {
-      await AsyncStorage.setItem(ASKED_KEY, 'true');
+    if (!(await deviceStorage.getItem(ASKED_KEY))) {
+      await deviceStorage.setItem(ASKED_KEY, 'true');
       await succeeds(tray.requestPermission());
     }
   },

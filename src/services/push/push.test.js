@@ -1,0 +1,92 @@
+import { device } from '../../../test/support/device';
+
+const news = {
+  id: 7,
+  kind: 'reservation',
+  title: 'On its way',
+  body: 'From <b>Fine & Dandy',
+  reservationId: 'r1',
+  silent: false,
+};
+const tap = { kind: 'reservation', reservationId: 'r1' };
+
+const startApp = async () => {
+  jest.resetModules();
+  const { PushService } = require('./index');
+  await new Promise(setImmediate);
+  return PushService;
+};
+
+let push;
+beforeEach(async () => {
+  device.reset();
+  push = await startApp();
+});
+
+test('the registration carries the device details', async () => {
+  expect(await push.register('token-1')).toMatchObject({
+    pushToken: 'token-1',
+    model: 'Test Phone',
+    osVersion: '18.0',
+    appVersion: '1.0.0',
+  });
+});
+
+test('handlers hear everything, and only what is not silent is shown, as plain text', async () => {
+  const handler = jest.fn();
+  const stop = push.onMessage(handler);
+  await push.deliver(news);
+  await push.deliver({ ...news, id: 8, silent: true });
+  stop();
+  await push.deliver(news);
+
+  expect(handler.mock.calls.map(([{ id }]) => id)).toEqual([7, 8]);
+  expect(device.shownNotifications).toMatchObject([{ body: news.body }]);
+});
+
+test.each(['active', 'background'])(
+  'a tap names its reservation while the app is %s',
+  async appState => {
+    const handler = jest.fn();
+    push.onTap(handler);
+    await push.deliver(news);
+    device.setAppState(appState);
+    device.tapNotification(device.shownNotifications[0]);
+    expect(handler.mock.calls).toEqual([[tap]]);
+  },
+);
+
+test('the tap that starts the app waits for its handler and is heard once', async () => {
+  await push.deliver(news);
+  const [shown] = device.shownNotifications;
+  device.initialNotification = shown;
+  const handler = jest.fn();
+  (await startApp()).onTap(handler);
+  device.tapNotification(shown);
+  expect(handler.mock.calls).toEqual([[tap]]);
+});
+
+test('Android 13 reports notifications denied before ever asking: the app still asks, once', async () => {
+  device.permissions.notifications = 'denied';
+  await push.askPermission();
+  await (await startApp()).askPermission();
+  expect(device.prompts).toEqual(['notifications']);
+});
+
+test('a reminder moves with its id, and one in the past is dropped', async () => {
+  const reminder = { id: 'r1', title: 'Soon', body: 'Have your ID ready' };
+  const at = Date.now() + 3_600_000;
+  await push.scheduleReminder({ ...reminder, at: at - 1000 });
+  await push.scheduleReminder({ ...reminder, at });
+  expect(device.scheduledNotifications).toMatchObject([{ title: 'Soon', at }]);
+  await push.scheduleReminder({ ...reminder, at: 0 });
+  expect(device.scheduledNotifications).toEqual([]);
+});
+
+test('signing out leaves nothing shown or scheduled', async () => {
+  await push.deliver(news);
+  await push.scheduleReminder({ ...news, at: Date.now() + 3_600_000 });
+  await push.clear();
+  expect(device.shownNotifications).toEqual([]);
+  expect(device.scheduledNotifications).toEqual([]);
+});
