@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DispensaryDelivery</string>
+    <string name="app_name">Doorleaf</string>
 </resources>

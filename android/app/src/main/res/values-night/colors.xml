@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#8FD9A5</color>
+</resources>
