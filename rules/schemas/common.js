@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { isCalendarDate } from '../calendar.js';
+
+const NUL = '\u0000';
+
+/** Trimmed text that both databases can store. */
+export const text = max =>
+  z
+    .string('Enter some text.')
+    .trim()
+    .max(max, `Use at most ${max} characters.`)
+    .refine(value => !value.includes(NUL), 'Remove the hidden characters.');
+
+export const requiredText = (max, message) => text(max).min(1, message);
+
+export const id = requiredText(64, 'Give an id.');
+
+export const calendarDate = z
+  .string('Enter a date.')
+  .refine(isCalendarDate, 'Enter a real date.');
+
+export const instant = z.iso.datetime({
+  offset: true,
+  error: 'Give an ISO 8601 time with an offset or Z.',
+});
+
+/** A query string's yes or no. */
+export const flag = z
+  .enum(['true', 'false'])
+  .transform(value => value === 'true');

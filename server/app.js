@@ -1,0 +1,73 @@
+import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { PUBLIC, useAccessControl } from './platform/access.js';
+import { sendError, useHttpConventions } from './platform/http.js';
+import { socketOptions } from './platform/phoenix.js';
+import { webApp } from './platform/webApp.js';
+import { ROUTES } from './routes.js';
+
+const MAX_JSON_BYTES = 64 * 1024;
+
+const openapi = {
+  openapi: '3.1.0',
+  info: { title: 'Dispensary Delivery', version: '1' },
+  components: {
+    securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
+  },
+};
+
+function describeRoute(document) {
+  const { schema = {}, url } = jsonSchemaTransform(document);
+  const access = document.route.config?.access;
+  const signedIn = Array.isArray(access) && {
+    security: [{ bearer: [] }],
+    description:
+      `For: ${access.join(', ')}. ${schema.description ?? ''}`.trim(),
+  };
+  return { url, schema: { ...schema, ...signedIn } };
+}
+
+async function api(app, context) {
+  useAccessControl(app, context.sessions);
+  await app.register(multipart);
+  ROUTES.forEach(addRoutes => addRoutes(app, context));
+  app.get(
+    '/openapi.json',
+    { config: { access: PUBLIC }, schema: { summary: 'This document' } },
+    async () => app.swagger(),
+  );
+}
+
+/** The whole API and the browser app, not yet listening. `extend` may add hooks first. */
+export async function buildApp(context, extend = () => {}) {
+  const app = Fastify({
+    loggerInstance: context.log,
+    childLoggerFactory: logger => logger,
+    disableRequestLogging: true,
+    exposeHeadRoutes: false,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 120_000,
+    trustProxy: context.settings.trustProxy,
+    frameworkErrors: sendError,
+  });
+  useHttpConventions(app);
+  extend(app);
+  await app.register(swagger, { openapi, transform: describeRoute });
+  await app.register(websocket, {
+    options: socketOptions,
+    // A broken frame is the client's fault and not worth a log line.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
+  await app.register(compress, {
+    threshold: 4096,
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await app.register(scope => api(scope, context));
+  await app.register(webApp, { webDir: context.settings.webDir });
+  return app;
+}

@@ -1,0 +1,47 @@
+import { mkdirSync } from 'node:fs';
+import { createSessions } from './modules/accounts/sessions.js';
+import { createCatalog } from './modules/menus/catalog.js';
+import { createRelay } from './modules/notifications/relay.js';
+import { createClock } from './platform/clock.js';
+import { openDatabase } from './platform/database.js';
+import { openVault } from './platform/encryptionKey.js';
+import { createHub } from './platform/hub.js';
+import { createLog } from './platform/log.js';
+import { migrate } from './platform/migrate.js';
+import { loadProfile } from './platform/profile.js';
+import { createTerritory } from './platform/territory.js';
+
+/** Opens and migrates the database, and builds what routes, jobs and commands share. */
+export async function openContext(
+  settings,
+  { now, log = createLog(settings.logLevel) } = {},
+) {
+  const profile = loadProfile(settings.profileFile);
+  if (settings.dataDir && !settings.databaseUrl) {
+    mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
+  }
+  const db = await openDatabase(settings, log);
+  const context = {
+    settings,
+    profile,
+    log,
+    db,
+    clock: createClock(profile.timeZone, now),
+    hub: createHub(),
+  };
+  try {
+    await migrate(db);
+    context.vault = await openVault(db, settings);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  context.territory = createTerritory(profile);
+  context.sessions = createSessions(context);
+  context.catalog = createCatalog(context);
+  context.relay = createRelay(context);
+  context.close = async () => {
+    await db.destroy();
+  };
+  return context;
+}

@@ -1,0 +1,9 @@
+export {
+  CODE_MINUTES,
+  forgetResetCode,
+  issueResetCode,
+} from './passwordResets.js';
+export { guessPassword, hashPassword } from './passwords.js';
+export { userSchema } from './schemas.js';
+export { addStaff, setStaffDisabled } from './staff.js';
+export * from './users.js';

@@ -1,0 +1,40 @@
+import { hash, verify } from '@node-rs/argon2';
+import { MINUTE } from '../../platform/clock.js';
+import { refundAttempt, spendAttempt } from '../../platform/rateLimit.js';
+
+const WINDOW_MS = 15 * MINUTE;
+// Only wrong guesses count, and one address gets many, because a mobile network shares it.
+const PER_ACCOUNT_AND_ADDRESS = {
+  name: 'guess here',
+  max: 10,
+  windowMs: WINDOW_MS,
+};
+const PER_ACCOUNT = { name: 'guess', max: 50, windowMs: WINDOW_MS };
+const PER_ADDRESS = { name: 'guess from', max: 1000, windowMs: WINDOW_MS };
+
+/** Argon2id with OWASP's minimum: 19 MiB, two passes. */
+export const hashPassword = password =>
+  hash(password.normalize(), { memoryCost: 19_456, timeCost: 2 });
+
+/** Takes as long for an unknown account as for a known one. */
+export async function guessPassword(context, { user, email, password, ip }) {
+  const limits = [
+    [PER_ACCOUNT_AND_ADDRESS, `${email} ${ip}`],
+    [PER_ADDRESS, ip],
+    [PER_ACCOUNT, email],
+  ];
+  for (const [limit, subject] of limits) {
+    await spendAttempt(context, limit, subject);
+  }
+  if (!user?.passwordHash) {
+    await hashPassword(password);
+    return false;
+  }
+  const isRight = await verify(user.passwordHash, password.normalize());
+  if (isRight) {
+    for (const [limit, subject] of limits) {
+      await refundAttempt(context, limit, subject);
+    }
+  }
+  return isRight;
+}

@@ -1,0 +1,146 @@
+import { z } from 'zod';
+import {
+  profileChangeSchema,
+  pushRegistrationSchema,
+  resetRequestSchema,
+  resetSchema,
+  signInSchema,
+  signUpSchema,
+} from '../../../rules/schemas/accounts.js';
+import { ANY_USER, PUBLIC } from '../../platform/access.js';
+import { transact } from '../../platform/database.js';
+import { emptyResponse } from '../../platform/http.js';
+import { found } from '../../platform/refusal.js';
+import { requestReset, resetPassword } from './passwordResets.js';
+import { signedInSchema, userSchema } from './schemas.js';
+import { signIn, signUp } from './signingIn.js';
+import { findUser, lockCaller, presentUser, updateUser } from './users.js';
+
+const changeProfile = ({ db }, id, { phone, notificationSettings }) =>
+  transact(db, async trx => {
+    const current = presentUser(await lockCaller(trx, id));
+    return updateUser(trx, id, {
+      phone,
+      notificationSettings: JSON.stringify({
+        ...current.notificationSettings,
+        ...notificationSettings,
+      }),
+    });
+  });
+
+export function accountRoutes(app, context) {
+  const open = { access: PUBLIC };
+  const signedIn = { access: ANY_USER };
+
+  app.post(
+    '/auth/signup',
+    {
+      config: open,
+      schema: {
+        summary: 'Create a customer account',
+        body: signUpSchema,
+        response: { 201: signedInSchema },
+      },
+    },
+    async ({ body, ip }, reply) =>
+      reply.code(201).send(await signUp(context, body, ip)),
+  );
+
+  app.post(
+    '/auth/login',
+    {
+      config: open,
+      schema: {
+        summary: 'Sign in',
+        body: signInSchema,
+        response: { 200: signedInSchema },
+      },
+    },
+    ({ body, ip }) => signIn(context, body, ip),
+  );
+
+  app.post(
+    '/auth/logout',
+    {
+      config: signedIn,
+      schema: { summary: 'End this session', response: { 200: emptyResponse } },
+    },
+    async ({ user: { tokenHash } }) => {
+      await transact(context.db, trx =>
+        context.sessions.end(trx, { tokenHash }),
+      );
+      return {};
+    },
+  );
+
+  app.post(
+    '/auth/reset-requests',
+    {
+      config: open,
+      schema: {
+        summary: 'Ask for a password reset code',
+        description:
+          '`byMail` is false when the operator issues codes in person.',
+        body: resetRequestSchema,
+        response: { 200: z.object({ byMail: z.boolean() }) },
+      },
+    },
+    ({ body, ip }) => requestReset(context, body.email, ip),
+  );
+
+  app.post(
+    '/auth/resets',
+    {
+      config: open,
+      schema: {
+        summary: 'Set a new password with a one-time code',
+        body: resetSchema,
+        response: { 200: emptyResponse },
+      },
+    },
+    async ({ body, ip }) => {
+      await resetPassword(context, body, ip);
+      return {};
+    },
+  );
+
+  app.get(
+    '/me',
+    {
+      config: signedIn,
+      schema: { summary: 'The signed-in user', response: { 200: userSchema } },
+    },
+    async ({ user }) =>
+      presentUser(found(await findUser(context.db, user.id), 'account')),
+  );
+
+  app.patch(
+    '/me',
+    {
+      config: signedIn,
+      schema: {
+        summary: 'Change the phone number or notification settings',
+        body: profileChangeSchema,
+        response: { 200: userSchema },
+      },
+    },
+    async ({ user, body }) =>
+      presentUser(await changeProfile(context, user.id, body)),
+  );
+
+  app.post(
+    '/push-registrations',
+    {
+      config: signedIn,
+      schema: {
+        summary: 'Record this session’s device',
+        body: pushRegistrationSchema,
+        response: { 201: emptyResponse },
+      },
+    },
+    async ({ user, body }, reply) => {
+      await context.sessions.registerDevice(user.tokenHash, body);
+      return reply.code(201).send({});
+    },
+  );
+}

@@ -1,0 +1,121 @@
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
+import { DAY } from '../../platform/clock.js';
+import { afterCommit } from '../../platform/database.js';
+import { readMeta, writeMeta } from '../../platform/meta.js';
+
+// A store's key is a session too, and lasts until it is revoked.
+const LIFETIME_MS = {
+  customer: 180 * DAY,
+  driver: 30 * DAY,
+  reviewer: 30 * DAY,
+};
+const TOKEN = /^[0-9a-f]{64}$/;
+const CHECK_BATCH = 500;
+const POLICY_VIOLATION = 1008;
+
+export const forgetExpiredSessions = ({ db, clock }) =>
+  db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
+
+/** Ending any session changes one stamp in the database, which every process watches. */
+export function createSessions({ db, clock }) {
+  const known = new LRUCache({ max: 20_000 });
+  const sockets = new Map();
+  let stamp;
+  let clearings = 0;
+
+  const unlessExpired = session =>
+    (session?.expiresAt ?? Infinity) > clock.now() ? session : undefined;
+
+  function clear() {
+    clearings += 1;
+    known.clear();
+  }
+
+  async function closeEndedSockets() {
+    const open = [...sockets];
+    for (let start = 0; start < open.length; start += CHECK_BATCH) {
+      const batch = open.slice(start, start + CHECK_BATCH);
+      const rows = await db
+        .selectFrom('sessions')
+        .select('tokenHash')
+        .where(
+          'tokenHash',
+          'in',
+          batch.map(([, tokenHash]) => tokenHash),
+        )
+        .execute();
+      const alive = new Set(rows.map(row => row.tokenHash));
+      batch
+        .filter(([, tokenHash]) => !alive.has(tokenHash))
+        .forEach(([socket]) => socket.close(POLICY_VIOLATION, 'signed_out'));
+    }
+  }
+
+  return {
+    async start(trx, { id, role }) {
+      const token = randomBytes(32).toString('hex');
+      await trx
+        .insertInto('sessions')
+        .values({
+          tokenHash: hash('sha256', token),
+          ownerId: id,
+          role,
+          expiresAt: LIFETIME_MS[role] ? clock.now() + LIFETIME_MS[role] : null,
+        })
+        .execute();
+      return token;
+    },
+
+    recall: token => unlessExpired(known.get(token)),
+
+    async find(token) {
+      const before = clearings;
+      const session = TOKEN.test(token)
+        ? await db
+            .selectFrom('sessions')
+            .select(['ownerId as id', 'role', 'tokenHash', 'expiresAt'])
+            .where('tokenHash', '=', hash('sha256', token))
+            .executeTakeFirst()
+        : undefined;
+      // A session read before a clearing may have ended since.
+      if (session && before === clearings) {
+        known.set(token, session);
+      }
+      return unlessExpired(session);
+    },
+
+    /** `which` is `{tokenHash}`, `{ownerId}`, or `{}` for all. Returns how many ended. */
+    async end(trx, which) {
+      const { numDeletedRows } = await trx
+        .deleteFrom('sessions')
+        .where(eb => eb.and(which))
+        .executeTakeFirst();
+      await writeMeta(trx, 'sessionsStamp', randomUUID());
+      afterCommit(trx, clear);
+      return Number(numDeletedRows);
+    },
+
+    registerDevice: (tokenHash, { pushToken, ...device }) =>
+      db
+        .updateTable('sessions')
+        .set({ pushToken, device: JSON.stringify(device) })
+        .where('tokenHash', '=', tokenHash)
+        .execute(),
+
+    /** The socket is closed when its session ends. */
+    attach(socket, { tokenHash }) {
+      sockets.set(socket, tokenHash);
+      socket.on('close', () => sockets.delete(socket));
+    },
+
+    async poll() {
+      const current = await readMeta(db, 'sessionsStamp');
+      if (current !== stamp) {
+        clear();
+        await closeEndedSockets();
+        stamp = current;
+      }
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { ageOn, isBirthDate } from '../../../rules/age.js';
+import { HOUR } from '../../platform/clock.js';
+import { transact } from '../../platform/database.js';
+import { spendAttempt } from '../../platform/rateLimit.js';
+import { Refusal } from '../../platform/refusal.js';
+import { guessPassword, hashPassword } from './passwords.js';
+import { findUserByEmail, insertUser, lockUser, presentUser } from './users.js';
+
+const SIGN_UPS_PER_ADDRESS = { name: 'sign up', max: 300, windowMs: HOUR };
+
+const wrongPassword = () =>
+  new Refusal(401, 'wrong_password', 'That email and password do not match.');
+
+export async function signUp(
+  context,
+  { password, registryNumber, ...details },
+  ip,
+) {
+  const { clock, profile, vault } = context;
+  if (!isBirthDate(details.dob, clock.today())) {
+    const message = 'That is not a date of birth.';
+    throw new Refusal(422, 'invalid', message, { fields: { dob: message } });
+  }
+  if (ageOn(details.dob, clock.today()) < profile.minimumAge) {
+    throw new Refusal(
+      422,
+      'under_age',
+      `You must be ${profile.minimumAge} or older.`,
+    );
+  }
+  await spendAttempt(context, SIGN_UPS_PER_ADDRESS, ip);
+  const user = await insertUser(context, {
+    ...details,
+    role: 'customer',
+    passwordHash: await hashPassword(password),
+    registryNumberSealed: registryNumber ? vault.seal(registryNumber) : null,
+  });
+  return {
+    token: await context.sessions.start(context.db, user),
+    user: presentUser(user),
+  };
+}
+
+export async function signIn(context, { email, password }, ip) {
+  const known = await findUserByEmail(context.db, email);
+  if (!(await guessPassword(context, { user: known, email, password, ip }))) {
+    throw wrongPassword();
+  }
+  return transact(context.db, async trx => {
+    // The account may have been reset, disabled or deleted while the password was checked.
+    const user = await lockUser(trx, known.id);
+    if (user?.passwordHash !== known.passwordHash) {
+      throw wrongPassword();
+    }
+    if (user.disabledAt) {
+      throw new Refusal(
+        401,
+        'account_disabled',
+        'This account has been disabled.',
+      );
+    }
+    return {
+      token: await context.sessions.start(trx, user),
+      user: presentUser(user),
+    };
+  });
+}

@@ -1,0 +1,38 @@
+import { audit } from '../../platform/audit.js';
+import { transact } from '../../platform/database.js';
+import { hashPassword } from './passwords.js';
+import { findUserByEmail, insertUser, updateUser } from './users.js';
+
+export async function addStaff(context, { role, email, name, password }) {
+  const user = await insertUser(context, {
+    role,
+    email,
+    legalName: name,
+    passwordHash: await hashPassword(password),
+  });
+  await audit(context.db, context, {
+    action: 'staff_added',
+    subjectId: user.id,
+    detail: role,
+  });
+  return user;
+}
+
+/** Disabling also signs the person out everywhere. */
+export const setStaffDisabled = (context, email, disabled) =>
+  transact(context.db, async trx => {
+    const user = await findUserByEmail(trx, email);
+    if (!user || user.role === 'customer') {
+      throw new Error(`No member of staff has the email ${email}.`);
+    }
+    await updateUser(trx, user.id, {
+      disabledAt: disabled ? context.clock.now() : null,
+    });
+    if (disabled) {
+      await context.sessions.end(trx, { ownerId: user.id });
+    }
+    await audit(trx, context, {
+      action: disabled ? 'staff_disabled' : 'staff_enabled',
+      subjectId: user.id,
+    });
+  });

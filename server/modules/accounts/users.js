@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { isoOf } from '../../platform/clock.js';
+import { isUniqueViolation } from '../../platform/dialects.js';
+import { Refusal } from '../../platform/refusal.js';
+
+const ALL_NOTIFICATIONS = {
+  orderUpdates: true,
+  slotReminders: true,
+  expiryReminders: true,
+};
+
+export const findUser = (db, id) =>
+  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const findUserByEmail = (db, email) =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();
+
+export async function findUsers(db, ids) {
+  const wanted = [...new Set(ids)].filter(Boolean);
+  const rows = wanted.length
+    ? await db
+        .selectFrom('users')
+        .selectAll()
+        .where('id', 'in', wanted)
+        .execute()
+    : [];
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+export const listStaff = db =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('role', 'in', ['driver', 'reviewer'])
+    .orderBy('legalName')
+    .execute();
+
+export const listClosedUsers = db =>
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('closedAt', 'is not', null)
+    .execute();
+
+/** The first lock of any transaction about a customer. */
+export const lockUser = (trx, id) =>
+  trx
+    .updateTable('users')
+    .set(eb => ({ revision: eb('revision', '+', 1) }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+/** Locks the caller, whose account may have closed since their session was checked. */
+export async function lockCaller(trx, id) {
+  const user = await lockUser(trx, id);
+  if (!user || user.closedAt) {
+    throw new Refusal(401, 'signed_out', 'Sign in to continue.');
+  }
+  return user;
+}
+
+export const updateUser = (db, id, fields) =>
+  db
+    .updateTable('users')
+    .set(fields)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+export const deleteUser = (trx, id) =>
+  trx.deleteFrom('users').where('id', '=', id).execute();
+
+export async function insertUser({ db, clock }, fields) {
+  try {
+    return await db
+      .insertInto('users')
+      .values({
+        id: randomUUID(),
+        verifyStatus: 'none',
+        notificationSettings: JSON.stringify(ALL_NOTIFICATIONS),
+        revision: 0,
+        createdAt: clock.now(),
+        ...fields,
+      })
+      .returningAll()
+      .executeTakeFirst();
+  } catch (error) {
+    throw isUniqueViolation(error)
+      ? new Refusal(409, 'email_taken', 'That email already has an account.')
+      : error;
+  }
+}
+
+export const presentUser = row => ({
+  id: row.id,
+  email: row.email,
+  role: row.role,
+  legalName: row.legalName,
+  dob: row.dob,
+  phone: row.phone,
+  customerType: row.customerType,
+  gaveRegistryNumber: Boolean(row.registryNumberSealed),
+  verifyStatus: row.verifyStatus,
+  rejectReason: row.rejectReason,
+  idExpiresOn: row.idExpiresOn,
+  notificationSettings: JSON.parse(row.notificationSettings),
+  createdAt: isoOf(row.createdAt),
+});

@@ -1,0 +1,87 @@
+// A hold is a row, and `products.held` is the sum of a product's rows. Deleting a row is what
+// releases it, so no hold can end twice. Callers lock the store first and pass its new version.
+import { sql } from 'kysely';
+
+async function shiftHeld(trx, lines, sign, { version, now }) {
+  const totals = new Map();
+  for (const { productId, qty } of lines) {
+    totals.set(productId, (totals.get(productId) ?? 0) + sign * qty);
+  }
+  if (totals.size === 0) {
+    return;
+  }
+  const shifts = [...totals].map(
+    ([id, qty]) => sql`when ${id} then cast(${qty} as bigint)`,
+  );
+  await trx
+    .updateTable('products')
+    .set({
+      held: sql`held + case id ${sql.join(shifts, sql` `)} end`,
+      version,
+      updatedAt: now,
+    })
+    .where('id', 'in', [...totals.keys()])
+    .execute();
+}
+
+export async function placeHolds(trx, { id, dispensaryId }, lines, change) {
+  await trx
+    .insertInto('holds')
+    .values(
+      lines.map(({ productId, qty }) => ({
+        reservationId: id,
+        dispensaryId,
+        productId,
+        qty,
+      })),
+    )
+    .execute();
+  await shiftHeld(trx, lines, 1, change);
+}
+
+const deleteHolds = trx =>
+  trx.deleteFrom('holds').returning(['productId', 'qty']);
+
+export async function releaseHolds(trx, reservationId, change) {
+  const released = await deleteHolds(trx)
+    .where('reservationId', '=', reservationId)
+    .execute();
+  await shiftHeld(trx, released, -1, change);
+}
+
+/** A sold hold stays until the store's own count can be trusted to show the sale. */
+export const markHoldsSold = (trx, reservationId, soldAt) =>
+  trx
+    .updateTable('holds')
+    .set({ soldAt })
+    .where('reservationId', '=', reservationId)
+    .execute();
+
+export async function releaseSoldHolds(trx, storeId, soldBeforeMs, version) {
+  const released = await deleteHolds(trx)
+    .where('dispensaryId', '=', storeId)
+    .where('soldAt', '<=', soldBeforeMs)
+    .execute();
+  await shiftHeld(trx, released, -1, { version });
+}
+
+/** The reservations whose goods the store no longer has enough of. */
+export async function shortReservationIds(db, reservationIds) {
+  const query = db
+    .selectFrom('holds')
+    .innerJoin('products', 'products.id', 'holds.productId')
+    .select('holds.reservationId')
+    .where('holds.soldAt', 'is', null)
+    .where(eb =>
+      eb.or([
+        eb('products.retired', '=', 1),
+        eb('products.held', '>', eb.ref('products.onHand')),
+      ]),
+    );
+  const rows = await (
+    reservationIds
+      ? query.where('holds.reservationId', 'in', reservationIds)
+      : query
+  ).execute();
+  return new Set(rows.map(row => row.reservationId));
+}

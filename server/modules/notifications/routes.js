@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { instant } from '../../../rules/schemas/common.js';
+import { ANY_USER } from '../../platform/access.js';
+import {
+  cursorQuery,
+  listOf,
+  PAGE_SIZE,
+  pageOf,
+  readCursor,
+} from '../../platform/paging.js';
+import { listNotifications, presentNotification } from './index.js';
+
+const notificationSchema = z.strictObject({
+  id: z.int(),
+  kind: z.string(),
+  title: z.string(),
+  body: z.string(),
+  reservationId: z.string().nullable(),
+  silent: z.boolean(),
+  createdAt: instant,
+});
+
+export function notificationRoutes(app, { db }) {
+  app.get(
+    '/notifications',
+    {
+      config: { access: ANY_USER },
+      schema: {
+        summary: 'Notifications after a given id, oldest first',
+        querystring: cursorQuery.extend({
+          after: z.coerce.number().int().min(0).default(0),
+        }),
+        response: { 200: listOf(notificationSchema) },
+      },
+    },
+    async ({ user, query }) => {
+      const after = readCursor(query.cursor, z.int()) ?? query.after;
+      const rows = await listNotifications(db, user.id, after, PAGE_SIZE + 1);
+      return pageOf(rows.map(presentNotification), last => last.id);
+    },
+  );
+}

@@ -1,0 +1,99 @@
+// The one file that knows how SQLite and PostgreSQL differ.
+import Database from 'better-sqlite3';
+import {
+  CompiledQuery,
+  PostgresAdapter,
+  PostgresDialect,
+  sql,
+  SqliteDialect,
+  SqliteDriver,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+
+const BUSY_TIMEOUT_MS = 10_000;
+const POOL_SIZE = 10;
+const MAX_PREPARED = 300;
+const SCHEMA_LOCK = 420_420;
+
+// Commands share the file with the server, so a write must take its lock up front.
+class ImmediateDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+export function sqliteDialect(file) {
+  const sqlite = new Database(file, { timeout: BUSY_TIMEOUT_MS });
+  sqlite.pragma('journal_mode = WAL');
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('secure_delete = ON');
+  const statements = new LRUCache({
+    max: MAX_PREPARED,
+    memoMethod: text => sqlite.prepare(text),
+  });
+  const database = {
+    prepare: text => statements.memo(text),
+    close: () => sqlite.close(),
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
+  return Object.assign(new SqliteDialect({ database }), {
+    createDriver: () => new ImmediateDriver({ database }),
+  });
+}
+
+export async function postgresDialect(connectionString, onError) {
+  const { default: pg } = await import('pg');
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: BUSY_TIMEOUT_MS,
+  });
+  // Without these listeners a database restart would end the process.
+  pool.on('error', onError);
+  pool.on('connect', client => client.on('error', onError));
+  return new PostgresDialect({ pool });
+}
+
+const isPostgres = db => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Column types for migrations. `sortable` text compares byte by byte on both databases. */
+export const columnTypes = db =>
+  isPostgres(db)
+    ? { bytes: 'bytea', serial: 'bigserial', sortable: sql`text collate "C"` }
+    : { bytes: 'blob', serial: 'integer', sortable: 'text' };
+
+/** Makes a serial column the key, with values that are never used twice. */
+export const serialKey = db => column =>
+  isPostgres(db) ? column.primaryKey() : column.primaryKey().autoIncrement();
+
+/** Keeps other processes out of the schema until the transaction ends. */
+export async function lockSchema(trx) {
+  if (isPostgres(trx)) {
+    await sql`select pg_advisory_xact_lock(${sql.lit(SCHEMA_LOCK)})`.execute(
+      trx,
+    );
+  }
+}
+
+export const isUniqueViolation = error =>
+  [
+    '23505',
+    'SQLITE_CONSTRAINT_UNIQUE',
+    'SQLITE_CONSTRAINT_PRIMARYKEY',
+  ].includes(error.code);
+
+// PostgreSQL classes 08, 53, 57 and 58 are connections, resources, shutdown and disks.
+const OUTAGE_CODE =
+  /^(SQLITE_(BUSY|FULL|IOERR|CANTOPEN|NOMEM)|(08|53|57|58)...$|40P01|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/;
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error|Postgres connection has been discarded)/;
+
+/** True when the database is away, busy or full, so the same request may work later. */
+export const isOutage = error =>
+  OUTAGE_CODE.test(error.code) || OUTAGE_MESSAGE.test(error.message);

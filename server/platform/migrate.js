@@ -1,0 +1,34 @@
+import { transact } from './database.js';
+import { lockSchema } from './dialects.js';
+import * as core from './migrations/001-core.js';
+import * as places from './migrations/002-places.js';
+
+// A released migration is never edited; a change is a new file at the end.
+const MIGRATIONS = {
+  '001-core': core,
+  '002-places': places,
+};
+
+/** One transaction, so that a crash or a second process never sees half a schema. */
+export const migrate = db =>
+  transact(db, async trx => {
+    await lockSchema(trx);
+    await trx.schema
+      .createTable('migrations')
+      .ifNotExists()
+      .addColumn('name', 'text', column => column.primaryKey())
+      .execute();
+    const rows = await trx.selectFrom('migrations').select('name').execute();
+    const applied = rows.map(row => row.name);
+    if (applied.some(name => !MIGRATIONS[name])) {
+      throw new Error(
+        'This database was written by a newer release. Upgrade, or restore an older backup.',
+      );
+    }
+    for (const [name, migration] of Object.entries(MIGRATIONS)) {
+      if (!applied.includes(name)) {
+        await migration.up(trx);
+        await trx.insertInto('migrations').values({ name }).execute();
+      }
+    }
+  });

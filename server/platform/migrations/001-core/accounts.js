@@ -1,0 +1,60 @@
+export const accountTables = {
+  users: {
+    columns: {
+      id: 'sortable',
+      email: 'text?',
+      passwordHash: 'text?',
+      role: 'text',
+      legalName: 'text',
+      dob: 'text?',
+      phone: 'text?',
+      customerType: 'text?',
+      registryNumberSealed: 'bytes?',
+      verifyStatus: 'text',
+      rejectReason: 'text?',
+      idExpiresOn: 'text?',
+      licenseHash: 'text?',
+      notificationSettings: 'text',
+      // Rises each time the row is locked, so it orders one customer's changes.
+      revision: 'int',
+      disabledAt: 'int?',
+      closedAt: 'int?',
+      createdAt: 'int',
+    },
+    key: ['id'],
+    unique: [['email'], ['licenseHash']],
+    indexes: [['role'], ['closedAt'], ['idExpiresOn']],
+  },
+  sessions: {
+    columns: {
+      tokenHash: 'text',
+      // A user's id, or a store's when the role is "store".
+      ownerId: 'text',
+      role: 'text',
+      pushToken: 'text?',
+      device: 'text?',
+      expiresAt: 'int?',
+    },
+    key: ['tokenHash'],
+    indexes: [['ownerId']],
+  },
+  passwordResets: {
+    columns: { userId: 'text', codeHash: 'text', expiresAt: 'int' },
+    key: ['userId'],
+  },
+  notifications: {
+    columns: {
+      id: 'serial',
+      userId: 'text',
+      kind: 'text',
+      title: 'text',
+      body: 'text',
+      reservationId: 'text?',
+      silent: 'int',
+      onceKey: 'text?',
+      createdAt: 'int',
+    },
+    unique: [['onceKey']],
+    indexes: [['userId', 'id']],
+  },
+};

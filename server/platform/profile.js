@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+import { CATEGORIES } from '../../rules/vocabulary.js';
+
+const amount = z.number().positive();
+const taxes = z.array(
+  z.object({ name: z.string(), percent: z.number().min(0).max(100) }),
+);
+
+const profileSchema = z.object({
+  code: z.string().length(2),
+  name: z.string(),
+  timeZone: z.string().refine(IANAZone.isValidZone, 'is not a time zone'),
+  minimumAge: z.int().min(18),
+  zipPrefixes: z.array(z.string()).min(1),
+  zipsElsewhere: z.array(z.string()).default([]),
+  boundary: z
+    .object({
+      fips: z.string().optional(),
+      file: z.string().optional(),
+      marginKm: z.number().min(0).default(0),
+    })
+    .refine(({ fips, file }) => fips || file, 'needs fips or file'),
+  limits: z.object({
+    adultUseG: amount,
+    medicalG: amount,
+    medicalWindowDays: z.int().min(1).max(366),
+    patientsMayBuyAdultUse: z.boolean(),
+  }),
+  flowerEquivalent: z.record(
+    z.enum(CATEGORIES),
+    z.strictObject({
+      gramsPerGram: amount.optional(),
+      gramsPerMgThc: amount.optional(),
+    }),
+  ),
+  taxes: z.object({ adultUse: taxes, medical: taxes }),
+  retention: z.object({ unusedImageDays: z.int().min(0) }),
+});
+
+export function loadProfile(file) {
+  let profile;
+  try {
+    profile = profileSchema.parse(JSON.parse(readFileSync(file, 'utf8')));
+  } catch (error) {
+    const issue = error.issues?.[0];
+    const cause = issue
+      ? `${issue.path.join('.')}: ${issue.message}`
+      : error.message;
+    throw new Error(`The state profile ${file} cannot be used: ${cause}`);
+  }
+  profile.boundary.file &&= resolve(dirname(file), profile.boundary.file);
+  return profile;
+}

@@ -1,0 +1,13 @@
+import { accountRoutes } from './modules/accounts/routes.js';
+import { notificationRoutes } from './modules/notifications/routes.js';
+import { placeRoutes } from './modules/places/routes.js';
+import { liveRoutes } from './workflows/live/routes.js';
+import { statusRoutes } from './workflows/status/routes.js';
+
+export const ROUTES = [
+  statusRoutes,
+  accountRoutes,
+  notificationRoutes,
+  placeRoutes,
+  liveRoutes,
+];

@@ -1,0 +1,32 @@
+import { latestNotificationId } from '../../modules/notifications/index.js';
+import { ANY_USER } from '../../platform/access.js';
+import { serveChannels } from '../../platform/phoenix.js';
+
+/** Who may join each kind of topic, and what the join answers. */
+export const TOPICS = {
+  async menus({ catalog }, _user, storeId) {
+    const menu = await catalog.menu(storeId);
+    return menu && { version: menu.store.menuVersion };
+  },
+  async users({ db }, user, userId) {
+    return (
+      userId === user.id && {
+        latestId: await latestNotificationId(db, { userId }),
+      }
+    );
+  },
+};
+
+export function liveRoutes(app, context) {
+  app.get(
+    '/socket/websocket',
+    { websocket: true, config: { access: ANY_USER } },
+    (socket, { user }) => {
+      context.sessions.attach(socket, user);
+      serveChannels(socket, context, async topic => {
+        const [, kind, id] = topic.match(/^(\w+):(.+)$/) ?? [];
+        return Object.hasOwn(TOPICS, kind) && TOPICS[kind](context, user, id);
+      });
+    },
+  );
+}
