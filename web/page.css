@@ -30,6 +30,7 @@ body {
   margin: 0;
   overflow: hidden;
   background: #e4efdd;
+  text-rendering: geometricPrecision;
   -webkit-font-smoothing: antialiased;
   -webkit-tap-highlight-color: transparent;
 }

@@ -37,7 +37,7 @@ const usePullToRefresh = onRefresh => {
 };
 
 /**
- * A page: `header`, the offline banner, a body and a fixed `footer`.
+ * A page: `header` with the offline banner under it, a body and a fixed `footer`.
  * The body scrolls its children. With `list` (FlatList props, or SectionList
  * props when they hold `sections`) it is virtualised and the children head it.
  * With `scroll={false}` the children fill it and bring their own scrolling.
@@ -82,7 +82,7 @@ const Screen = ({
       style={[styles.fill, { backgroundColor: palette.page }]}
     >
       {header}
-      <OfflineBanner />
+      {header && <OfflineBanner />}
       {list && (
         <List
           {...scrolling}

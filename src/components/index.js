@@ -35,6 +35,7 @@ export { default as ProductArt } from './art/ProductArt';
 export { default as CalendarField } from './form/CalendarField';
 export { default as ChoiceField } from './form/ChoiceField';
 export { default as Field } from './form/Field';
+export { default as FormError, showFailure } from './form/FormError';
 export { default as Input } from './form/Input';
 export { default as Option } from './form/Option';
 export { default as SwitchField } from './form/SwitchField';

@@ -31,6 +31,17 @@ const AFTER_SIGN_UP = {
   ],
 };
 
+const AFTER_SESSION = { routes: [{ name: 'AgeGate' }, { name: 'SignIn' }] };
+
+const firstStateFor = (user, { isSigningUp, hasSignedIn }) => {
+  if (!user) {
+    return hasSignedIn ? AFTER_SESSION : undefined;
+  }
+  return isSigningUp && user.verifyStatus === 'none'
+    ? AFTER_SIGN_UP
+    : undefined;
+};
+
 const useNavigationTheme = () => {
   const { isDark, page } = usePalette();
   return useMemo(() => {
@@ -72,17 +83,17 @@ const Session = ({ role, initialState, onRoute }) => {
 const RootNavigator = () => {
   const user = useUser();
   const [isSigningUp, setSigningUp] = useState(false);
+  const [hasSignedIn, setSignedIn] = useState(false);
+  if (user && !hasSignedIn) {
+    setSignedIn(true);
+  }
   return (
     <PaletteProvider role={user?.role}>
       <CrashBoundary>
         <Session
           key={user?.id}
           role={user?.role}
-          initialState={
-            isSigningUp && user?.verifyStatus === 'none'
-              ? AFTER_SIGN_UP
-              : undefined
-          }
+          initialState={firstStateFor(user, { isSigningUp, hasSignedIn })}
           onRoute={name => setSigningUp(name === 'SignUp')}
         />
       </CrashBoundary>

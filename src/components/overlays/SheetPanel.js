@@ -31,7 +31,11 @@ const SheetPanel = ({ visible, title, footer, onHidden, children }) => {
       overdrawEnabled={false}
       disableElevation
       backdropProps={BACKDROP}
-      containerStyle={{ ...styles.sheet, backgroundColor: palette.page }}
+      containerStyle={{
+        ...styles.sheet,
+        backgroundColor: palette.page,
+        borderColor: palette.border,
+      }}
     >
       <Row style={styles.heading}>
         <Text
@@ -67,6 +71,8 @@ export default SheetPanel;
 const styles = StyleSheet.create({
   sheet: {
     maxWidth: COLUMN_WIDTH,
+    borderWidth: 1,
+    borderBottomWidth: 0,
     borderTopLeftRadius: radius.footer,
     borderTopRightRadius: radius.footer,
   },

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { Header, Notice, Screen, SwitchRow } from '../../components';
+import { useUpdateMe, useUser } from '../../hooks/account';
+import { useOnline } from '../../hooks/connection';
+import { errorText } from '../../i18n/errorText';
+
+const SETTINGS = [
+  { name: 'orderUpdates', icon: 'truck-delivery-outline', isForStaff: true },
+  { name: 'slotReminders', icon: 'clock-outline' },
+  { name: 'expiryReminders', icon: 'card-account-details-outline' },
+];
+
+const NotificationSettings = () => {
+  const { t } = useTranslation();
+  const user = useUser();
+  const update = useUpdateMe();
+  const isOnline = useOnline();
+  // A switch moves at once, and moves back if the save fails.
+  const { notificationSettings: chosen } = update.isPending
+    ? update.variables
+    : (update.data ?? user);
+
+  return (
+    <Screen
+      header={
+        <Header
+          eyebrow={t('account.notifications.eyebrow')}
+          title={t('account.rows.NotificationSettings')}
+        />
+      }
+    >
+      {update.isError && (
+        <Notice
+          tone="error"
+          title={t('account.notifications.failed')}
+          message={errorText(update.error)}
+        />
+      )}
+      {SETTINGS.filter(
+        setting => user.role === 'customer' || setting.isForStaff,
+      ).map(({ name, icon }) => (
+        <SwitchRow
+          key={name}
+          icon={icon}
+          label={t(`account.notifications.${name}`)}
+          description={t(`account.notifications.${name}Hint`)}
+          value={chosen[name]}
+          disabled={!isOnline}
+          onChange={isOn =>
+            update.mutate({ notificationSettings: { ...chosen, [name]: isOn } })
+          }
+        />
+      ))}
+      <Notice
+        tone="primary"
+        icon="shield-lock-outline"
+        message={t('account.notifications.note')}
+      />
+    </Screen>
+  );
+};
+
+export default NotificationSettings;

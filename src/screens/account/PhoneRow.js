@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { profileChangeSchema } from '../../../rules/schemas/accounts.js';
+import {
+  Button,
+  FormError,
+  ListRow,
+  Sheet,
+  TextField,
+  showFailure,
+} from '../../components';
+import { useUpdateMe } from '../../hooks/account';
+
+const PhoneRow = ({ phone }) => {
+  const { t } = useTranslation();
+  const update = useUpdateMe();
+  const [isEditing, setEditing] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(profileChangeSchema),
+    values: { phone: phone ?? '' },
+  });
+  const close = () => setEditing(false);
+  const save = form.handleSubmit(values =>
+    update.mutate(values, {
+      onSuccess: close,
+      onError: error => showFailure(form, error),
+    }),
+  );
+
+  return (
+    <>
+      <ListRow
+        icon="phone-outline"
+        title={t('account.phone.title')}
+        subtitle={phone}
+        onPress={() => setEditing(true)}
+      />
+      <Sheet
+        visible={isEditing}
+        title={t('account.phone.title')}
+        onClose={close}
+        footer={
+          <Button
+            label={t('common.save')}
+            busy={update.isPending}
+            onPress={save}
+          />
+        }
+      >
+        <FormError control={form.control} />
+        <TextField
+          control={form.control}
+          name="phone"
+          label={t('account.phone.label')}
+          inputMode="tel"
+          autoComplete="tel"
+          onSubmitEditing={save}
+        />
+      </Sheet>
+    </>
+  );
+};
+
+export default PhoneRow;
