@@ -31,7 +31,7 @@ function readPotency(text, category) {
   const { measures } = quantitiesIn(text);
   const top = Math.max(...numbersIn(text));
   if (/mg ?\/ ?(g|ml)\b/i.test(text)) {
-    return top <= 1000 ? { pct: top / 10 } : {};
+    return top >= 0 && top <= 1000 ? { pct: top / 10 } : {};
   }
   if (measures.length > 0) {
     const largest = measures.reduce((a, b) => (b.mg > a.mg ? b : a));
@@ -61,9 +61,10 @@ function settle(figures, count, looksLikeOnePiece) {
   }
   const totalOf = claim => claim.mg * (claim.each ? count : 1);
   const largest = Math.max(...claims.map(totalOf));
+  const isShare = claim =>
+    isNear(claim.mg * count, largest) && !claims.some(c => c.mayIncludeCbd);
   const disagree = claims.some(
-    claim =>
-      !isNear(totalOf(claim), largest) && !isNear(claim.mg * count, largest),
+    claim => !isNear(totalOf(claim), largest) && !isShare(claim),
   );
   const mayBePerPiece =
     count > 1 &&
@@ -127,7 +128,11 @@ function amountsByDose({ category, measures, count, thc, cbd }) {
     settle(
       [
         ...statedOf(substance, measures),
-        ...(isMain ? unnamed : []),
+        // Some tills put the sum of every cannabinoid in their grams.
+        ...(isMain ? unnamed : []).map(measure => ({
+          ...measure,
+          mayIncludeCbd: measure.unit === 'g',
+        })),
         ...(isDose(cell) ? [cell] : []),
       ],
       count,

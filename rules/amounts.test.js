@@ -1,0 +1,211 @@
+import { describe, test } from 'node:test';
+import { expect } from 'expect';
+import fc from 'fast-check';
+import { amountsOf } from './amounts.js';
+
+const read = (category, cells) =>
+  amountsOf({ category, name: 'Maple Haze', ...cells });
+
+function cases(category, rows) {
+  describe(category, () => {
+    for (const [cells, expected] of rows) {
+      test(`${JSON.stringify(cells)} is ${JSON.stringify(expected)}`, () => {
+        expect(read(category, cells)).toMatchObject({
+          checkLabel: 0,
+          ...expected,
+        });
+      });
+    }
+  });
+}
+
+test('a 100 mg edible whose size reads .1g and whose THC reads 0.16% is 100 mg', () => {
+  expect(read('edible', { size: '.1g', thc: '0.16%' })).toMatchObject({
+    thcMg: 100,
+    weightMg: null,
+    sizeLabel: '100 mg',
+    checkLabel: 0,
+  });
+});
+
+test('pre-rolls "0.5g ea | 5-Pack" are 2.5 g; flower "1/8oz" and "⅛ ounce" are 3.5 g', () => {
+  expect(read('preroll', { size: '0.5g ea | 5-Pack' }).weightMg).toBe(2500);
+  expect(read('flower', { size: '1/8oz' }).weightMg).toBe(3500);
+  expect(read('flower', { size: '⅛ ounce' }).weightMg).toBe(3500);
+});
+
+cases('flower', [
+  [{ size: '1oz' }, { weightMg: 28000, sizeLabel: '28 g' }],
+  [{ size: '1½ oz' }, { weightMg: 42000 }],
+  [{ size: 'Eighth' }, { weightMg: 3500 }],
+  [{ size: '3,5 G' }, { weightMg: 3500 }],
+  [{ size: '0.1g' }, { weightMg: 100 }],
+  [{ size: '1/8 oz (3.54g)' }, { weightMg: 3540 }],
+  [{ name: 'Maple Haze 3.5g-I' }, { weightMg: 3500 }],
+  [{ name: 'Maple #9 7g' }, { weightMg: 7000 }],
+  [
+    { size: '7g', thc: '19.16% - 20.28%' },
+    { thcPct: 20.28, thcMg: null },
+  ],
+  [
+    { size: '3.5g', name: 'Maple 7g' },
+    { weightMg: 7000, checkLabel: 1 },
+  ],
+  [{ size: 'Each' }, { weightMg: null }],
+  [{ size: '3.5' }, { weightMg: null }],
+  [{ size: '0g' }, { weightMg: null }],
+  [{ size: '99999999g' }, { weightMg: null }],
+]);
+
+cases('preroll', [
+  [{ size: '0.5833g ea | 6-Pack' }, { weightMg: 3500, packCount: 6 }],
+  [{ size: '5 × 0.5g' }, { weightMg: 2500, sizeLabel: '2.5 g · 5-pack' }],
+  [{ size: '0.5g x 5pk' }, { weightMg: 2500 }],
+  [{ size: '1g', name: 'Maple 0.5g (2 Pack)' }, { weightMg: 1000 }],
+  [{ size: '2g', name: 'Maple (5 Pack)' }, { weightMg: 2000 }],
+  [
+    { size: '0.5g', name: 'Maple 5pk' },
+    { weightMg: 2500, checkLabel: 1 },
+  ],
+  [
+    { size: '0.5g ea | 2-Pack', name: 'Maple 5pk' },
+    { weightMg: 2500, checkLabel: 1 },
+  ],
+]);
+
+cases('vape', [
+  [
+    { size: '.5g', thc: '82.12%' },
+    { weightMg: 500, thcMg: 411 },
+  ],
+  [
+    { size: '500mg', thc: '80' },
+    { weightMg: 500, thcMg: 400 },
+  ],
+  [{ size: '1g', thc: '850 mg/g' }, { thcMg: 850 }],
+  [{ size: '1g', thc: '850mg' }, { thcMg: 850 }],
+  [{ size: '2g' }, { thcMg: 2000 }],
+  [{ size: '1g', thc: '0%' }, { thcMg: 1000 }],
+  [{ size: '1g', thc: '0.85' }, { thcMg: 1000 }],
+  [{ size: '1g', thc: '0%', cbd: '70%' }, { thcMg: 0 }],
+  [
+    { size: '0.5g', thc: '850mg' },
+    { thcMg: 850, checkLabel: 1 },
+  ],
+  [{ thc: '85%' }, { weightMg: null, thcMg: null }],
+]);
+
+cases('edible', [
+  [{ size: '10mg ea | 10-Pack', thc: '100mg' }, { thcMg: 100 }],
+  [{ size: '10mg ea | 10-Pack', thc: '10mg' }, { thcMg: 100 }],
+  [{ size: '2.5mg/pc, 3ct' }, { thcMg: 7.5 }],
+  [{ size: '1,000mg' }, { thcMg: 1000 }],
+  [{ size: '100mg', thc: '0mg' }, { thcMg: 100 }],
+  [
+    { size: '50g', thc: '0.2%' },
+    { thcMg: 100, sizeLabel: '100 mg · 50 g' },
+  ],
+  [{ name: 'Plum 200mg CBD/50mg THC' }, { thcMg: 50, cbdMg: 200 }],
+  [{ name: 'Plum THC 50mg CBD 200mg' }, { thcMg: 50, cbdMg: 200 }],
+  [{ name: 'Plum 1:1 THC:CBD 100mg' }, { thcMg: 100 }],
+  [
+    { thc: '0mg', cbd: '250mg' },
+    { thcMg: 0, sizeLabel: '250 mg CBD' },
+  ],
+  [
+    { size: '10mg', name: 'Plum - 100mg' },
+    { thcMg: 100, checkLabel: 1, sizeLabel: '' },
+  ],
+  [
+    { size: '.2g', name: 'Plum 20mg (10 Pack)' },
+    { thcMg: 200, checkLabel: 1 },
+  ],
+  [{ name: 'Plum 5mg 20pk' }, { thcMg: 100, checkLabel: 1 }],
+  [{ thc: '0.29mg' }, { thcMg: null }],
+  [{ thc: '0mg' }, { thcMg: null }],
+  [{ size: '10-Pack', thc: '0.2%' }, { thcMg: null }],
+]);
+
+cases('beverage', [
+  [
+    { size: '12 fl oz', thc: '5mg' },
+    { thcMg: 5, sizeLabel: '5 mg · 12 oz' },
+  ],
+  [
+    { size: '4 x 12oz', thc: '5mg each' },
+    { thcMg: 20, packCount: 4 },
+  ],
+  [{ size: '12oz' }, { thcMg: null, weightMg: null }],
+]);
+
+cases('cbd', [
+  [{ size: '750mg' }, { cbdMg: 750, thcMg: null, sizeLabel: '750 mg CBD' }],
+]);
+
+describe('for any input', () => {
+  const options = { seed: 20, numRuns: 400 };
+
+  test('a pack weighs its pieces, however it is written', () => {
+    const spellings = [
+      (g, n) => `${g}g ea | ${n}-Pack`,
+      (g, n) => `${n} x ${g} g`,
+      (g, n) => `${g} grams each, pack of ${n}`,
+      (g, n) => `${g}G X ${n}PK`,
+    ];
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 10, max: 300 }),
+        fc.integer({ min: 1, max: 40 }),
+        fc.constantFrom(...spellings),
+        (centigrams, count, spell) => {
+          const size = spell(centigrams / 100, count);
+          expect(read('preroll', { size }).weightMg).toBe(
+            centigrams * 10 * count,
+          );
+        },
+      ),
+      options,
+    );
+  });
+
+  test('an edible never counts for less than a dose that its row states', () => {
+    const dose = fc.integer({ min: 1, max: 2000 });
+    fc.assert(
+      fc.property(dose, dose, dose, (a, b, c) => {
+        const cells = { name: `Plum ${a}mg`, size: `${b} mg`, thc: `${c}mg` };
+        expect(read('edible', cells).thcMg).toBe(Math.max(a, b, c));
+      }),
+      options,
+    );
+  });
+
+  test('an amount is null or a finite number, and a weight is whole and above zero', () => {
+    const text = fc
+      .array(
+        fc.constantFrom(
+          ...['0', '1', '5', '999', '.', ',', '/', '-', ' ', '|', '%', '⅛'],
+          ...['g', 'mg', 'oz', 'ml', 'ea', 'x', 'pk', 'thc', 'cbd', ':'],
+        ),
+        { maxLength: 12 },
+      )
+      .map(parts => parts.join(''));
+    fc.assert(
+      fc.property(
+        fc.constantFrom('flower', 'preroll', 'vape', 'edible', 'cbd'),
+        fc.record({ name: text, size: text, thc: text, cbd: text }),
+        (category, cells) => {
+          const { sizeLabel, ...figures } = read(category, cells);
+          for (const figure of Object.values(figures)) {
+            expect(figure === null || (figure >= 0 && figure <= 1e6)).toBe(
+              true,
+            );
+          }
+          expect(figures.weightMg).not.toBe(0);
+          expect(Number.isInteger(figures.weightMg ?? 1)).toBe(true);
+          expect(sizeLabel).not.toMatch(/NaN|null|undefined|Infinity/);
+        },
+      ),
+      { ...options, numRuns: 3000 },
+    );
+  });
+});

@@ -1,0 +1,128 @@
+import { test } from 'node:test';
+import { expect } from 'expect';
+import fc from 'fast-check';
+import { amountsOf } from './amounts.js';
+import { formOf } from './productForms.js';
+import { productKeyOf, variantKeyOf } from './productKey.js';
+
+const key = (name, brand = 'Rythm', category = 'flower') =>
+  productKeyOf({ brand, name, category });
+
+function variant(cells) {
+  const row = {
+    category: 'flower',
+    subcategory: '',
+    brand: 'Rythm',
+    name: 'Brownie Scout',
+    strainType: 'indica',
+    size: '3.5g',
+    ...cells,
+  };
+  return variantKeyOf({ ...row, ...amountsOf(row), form: formOf(row) });
+}
+
+for (const name of [
+  'Brownie Scout 3.5g-I',
+  'Rythm Brownie Scout Flower',
+  'Brownie Scout | RYTHM Flower',
+  'Brównie Scout (I/H) Popcorn 1/4oz',
+  'BROWNIE SCOUT T23.45% 01234',
+  'Brownie Scout -H 01234',
+  'Brownie Scout by Rythm, Lot #A22',
+  'Brownie Scout | Rythm | 3.5 Flower',
+]) {
+  test(`"${name}" is Brownie Scout`, () => {
+    expect(key(name, 'RYTHM®')).toBe(key('Brownie Scout'));
+  });
+}
+
+test('another category or brand is another product', () => {
+  expect(key('Brownie Scout', 'Rythm', 'vape')).not.toBe(key('Brownie Scout'));
+  expect(key('Brownie Scout', 'Other')).not.toBe(key('Brownie Scout'));
+});
+
+test('numbers, ratios and flavors are part of a name', () => {
+  expect(key('Delight #4')).not.toBe(key('Delight'));
+  expect(key('Delight #4')).not.toBe(key('Delight #5'));
+  expect(key('Belts 3.0 Flower')).toBe(key('Belts 3.0'));
+  expect(key('Belts 3.0')).not.toBe(key('Belts 30'));
+  expect(key('Plum 1:1', 'A', 'edible')).not.toBe(key('Plum', 'A', 'edible'));
+  expect(key('Mint Chocolate', 'A', 'edible')).not.toBe(
+    key('Mint', 'A', 'edible'),
+  );
+});
+
+test('a name that is only a strain type, a form or the brand stays', () => {
+  const names = ['Indica', 'Sativa', 'Shake', 'Popcorn', 'Rythm Flower', '🔥'];
+  expect(new Set(names.map(name => key(name))).size).toBe(names.length);
+});
+
+test('a brand matches through spacing, accents, company words and its short form', () => {
+  expect(key('Growfather Plum', 'The Grow Father')).toBe(
+    key('Plum', 'Growfather LLC'),
+  );
+  expect(key('Gron Plum', 'Grön')).toBe(key('Plum', 'Gron'));
+  expect(key('Plum | Lowell Flower', 'Lowell Herb Co.')).toBe(
+    key('Plum', 'Lowell Herb'),
+  );
+  expect(key('Blue Dream', 'Blue River')).not.toBe(key('Dream', 'Blue River'));
+});
+
+test('a new batch is the same variant, though its potency differs', () => {
+  expect(variant({ name: 'Brownie Scout 01234', size: '1/8oz' })).toBe(
+    variant({ subcategory: 'Whole Flower' }),
+  );
+  expect(variant({ category: 'vape', size: '1g', thc: '81%' })).toBe(
+    variant({ category: 'vape', size: '1g', thc: '88%' }),
+  );
+});
+
+test('no two sizes, packs, forms or strain types share a variant', () => {
+  const variants = [
+    {},
+    { size: '7g' },
+    { strainType: 'hybrid' },
+    { subcategory: 'Popcorn' },
+    { subcategory: 'Moon Rocks' },
+    { name: 'Brownie Scout (Smalls)' },
+    { category: 'preroll', size: '1g' },
+    { category: 'preroll', size: '0.5g ea | 2-Pack' },
+    { category: 'preroll', size: '1g', name: 'Brownie Scout (Infused)' },
+    { category: 'vape', size: '1g', subcategory: 'CARTRIDGES' },
+    { category: 'vape', size: '1g', subcategory: 'Live Resin Cartridge' },
+    { category: 'vape', size: '1g', name: 'Brownie Scout Disposable' },
+    { category: 'edible', size: '100mg', subcategory: 'Gummies' },
+    { category: 'edible', size: '50mg', subcategory: 'Gummies' },
+    { category: 'edible', size: '100mg', subcategory: 'Chocolate' },
+    { category: 'beverage', size: '12oz', thc: '5mg' },
+    { category: 'beverage', size: '8oz', thc: '5mg' },
+  ];
+  expect(new Set(variants.map(variant)).size).toBe(variants.length);
+});
+
+test('markers never change the key of any name', () => {
+  const word = fc.constantFrom(
+    'Maple',
+    'Kush',
+    'OG',
+    '#4',
+    "AJ's",
+    'Z',
+    'Piña',
+  );
+  const marker = fc.constantFrom(
+    ...['3.5g', '(S)', '01234', 'Flower', '| RYTHM', '[1/8 oz]', '2pk'],
+  );
+  fc.assert(
+    fc.property(
+      fc.array(word, { minLength: 1, maxLength: 4 }),
+      fc.array(marker, { maxLength: 4 }),
+      (words, markers) => {
+        expect(key([...words, ...markers].join(' ').toUpperCase())).toBe(
+          key(words.join(' ')),
+        );
+      },
+    ),
+    { seed: 4, numRuns: 500 },
+  );
+});
