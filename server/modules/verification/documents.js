@@ -1,0 +1,102 @@
+// ID submissions and medical cards share a life: pending, then decided, and in the end retired.
+
+import { randomUUID } from 'node:crypto';
+import { z } from 'zod';
+import { DAY } from '../../platform/clock.js';
+import { PAGE_SIZE, pageOf, readCursor } from '../../platform/paging.js';
+
+const queuePosition = z.tuple([z.int(), z.uuid()]);
+
+/** Retired documents are `replaced`, `rejected`, `revoked` or `removed`. */
+const isInUse = status => status === 'pending' || status === 'approved';
+
+/** The queries of one table. Writes expect the owner to be locked. */
+function documentsIn(table) {
+  const all = db => db.selectFrom(table).selectAll();
+
+  const ofUser = (db, userId) =>
+    all(db).where('userId', '=', userId).orderBy('createdAt', 'desc').execute();
+
+  const withStatus = (db, userId, status) =>
+    all(db)
+      .where('userId', '=', userId)
+      .where('status', '=', status)
+      .executeTakeFirst();
+
+  async function add(trx, { clock }, fields) {
+    const [latest] = await ofUser(trx, fields.userId);
+    // One customer's documents never share an instant, so that "newest" has one answer.
+    const createdAt = Math.max(
+      fields.createdAt ?? clock.now(),
+      (latest?.createdAt ?? 0) + 1,
+    );
+    return trx
+      .insertInto(table)
+      .values({ ...fields, id: randomUUID(), status: 'pending', createdAt })
+      .returningAll()
+      .executeTakeFirst();
+  }
+
+  /** Retiring a document starts the countdown to its photos' purge. */
+  async function update(trx, { clock, profile }, id, fields) {
+    if (fields.status && !isInUse(fields.status)) {
+      await trx
+        .updateTable('images')
+        .set({ purgeAt: clock.now() + profile.retention.unusedImageDays * DAY })
+        .where('ownerId', '=', id)
+        .where('purgeAt', 'is', null)
+        .execute();
+    }
+    return trx
+      .updateTable(table)
+      .set(fields)
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst();
+  }
+
+  async function queue(db, cursor) {
+    const after = readCursor(cursor, queuePosition);
+    const rows = await all(db)
+      .where('status', '=', 'pending')
+      .$if(Boolean(after), query =>
+        query.where(eb =>
+          eb(eb.refTuple('createdAt', 'id'), '>', eb.tuple(...after)),
+        ),
+      )
+      .orderBy('createdAt')
+      .orderBy('id')
+      .limit(PAGE_SIZE + 1)
+      .execute();
+    return pageOf(rows, row => [row.createdAt, row.id]);
+  }
+
+  return {
+    find: (db, id) => all(db).where('id', '=', id).executeTakeFirst(),
+    pendingOf: (db, userId) => withStatus(db, userId, 'pending'),
+    approvedOf: (db, userId) => withStatus(db, userId, 'approved'),
+    approvedAmong: (db, userIds) =>
+      userIds.length === 0
+        ? []
+        : all(db)
+            .where('userId', 'in', userIds)
+            .where('status', '=', 'approved')
+            .execute(),
+    ofUser,
+    add,
+    update,
+    queue,
+  };
+}
+
+export const idSubmissions = documentsIn('idSubmissions');
+export const medicalCards = documentsIn('medicalCards');
+
+/** Deletes a customer's documents and photos, and returns the documents' ids. */
+export async function eraseVerification(trx, userId) {
+  const erase = table => trx.deleteFrom(table).where('userId', '=', userId);
+  await erase('images').execute();
+  const submissions = await erase('idSubmissions').returning('id').execute();
+  const cards = await erase('medicalCards').returning('id').execute();
+  return [...submissions, ...cards].map(row => row.id);
+}

@@ -1,0 +1,81 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { audit } from '../../platform/audit.js';
+import { transact } from '../../platform/database.js';
+import { idSubmissions } from './documents.js';
+
+const PURGE_BATCH = 50;
+
+/** `photos` maps each side to its re-encoded bytes. */
+export const saveImages = (trx, { vault }, document, photos) =>
+  trx
+    .insertInto('images')
+    .values(
+      Object.entries(photos).map(([side, bytes]) => ({
+        ownerId: document.id,
+        side,
+        userId: document.userId,
+        sealed: vault.seal(bytes),
+      })),
+    )
+    .execute();
+
+export const moveImages = (trx, fromId, toId) =>
+  trx
+    .updateTable('images')
+    .set({ ownerId: toId })
+    .where('ownerId', '=', fromId)
+    .execute();
+
+/** The only way to an image's bytes, so no view goes unaudited. The caller checks who may look. */
+export async function viewImage(context, document, side, viewer) {
+  const image = await context.db
+    .selectFrom('images')
+    .select('sealed')
+    .where('ownerId', '=', document.id)
+    .where('side', '=', side)
+    .executeTakeFirst();
+  if (!image) {
+    return undefined;
+  }
+  await audit(context.db, context, {
+    actorId: viewer.id,
+    action: 'image_viewed',
+    subjectId: document.userId,
+    detail: side,
+  });
+  return context.vault.open(image.sealed);
+}
+
+export async function approvedIdPhoto(context, userId, viewer) {
+  const submission = await idSubmissions.approvedOf(context.db, userId);
+  return submission && viewImage(context, submission, 'front', viewer);
+}
+
+async function purgeBatch(trx, now) {
+  const due = await trx
+    .selectFrom('images')
+    .select('ownerId')
+    .distinct()
+    .where('purgeAt', '<=', now)
+    .limit(PURGE_BATCH)
+    .execute();
+  const ids = due.map(image => image.ownerId);
+  if (ids.length > 0) {
+    await trx.deleteFrom('images').where('ownerId', 'in', ids).execute();
+    const forget = (table, columns) =>
+      trx.updateTable(table).set(columns).where('id', 'in', ids).execute();
+    await forget('idSubmissions', { barcodeSealed: null, licenseHash: null });
+    await forget('medicalCards', { numberSealed: null });
+  }
+  return ids.length;
+}
+
+/** Deletes retired documents' photos once their time is up, with what was read from them. */
+export async function purgeImages({ db, clock }) {
+  while (
+    (await transact(db, trx => purgeBatch(trx, clock.now()))) === PURGE_BATCH
+  ) {
+    // SQLite's queries never wait, so requests get their turn only here.
+    await nextTurn();
+  }
+}

@@ -1,0 +1,23 @@
+import { medicalCards } from './documents.js';
+
+export { eraseVerification, idSubmissions, medicalCards } from './documents.js';
+export { createImageReader } from './imageReader.js';
+export {
+  approvedIdPhoto,
+  moveImages,
+  purgeImages,
+  saveImages,
+  viewImage,
+} from './images.js';
+export {
+  barcodeColumns,
+  barcodeOf,
+  isNumberOnAnotherAccount,
+  licenseHashOf,
+  registryHashOf,
+  registryNumberOf,
+} from './numbers.js';
+export { readUpload, reencodePhotos, uploadHashOf } from './uploads.js';
+
+/** A customer's cards of any status, newest first. */
+export const reviewedCards = medicalCards.ofUser;

@@ -1,0 +1,45 @@
+// License numbers are kept only as keyed hashes. Registry numbers are also kept encrypted.
+
+import { plainNumber } from '../../../rules/documentNumbers.js';
+
+export const licenseHashOf = ({ vault }, { issuer, number }) =>
+  issuer && number
+    ? vault.fingerprint(
+        'license',
+        `${plainNumber(issuer)} ${plainNumber(number)}`,
+      )
+    : null;
+
+export const registryNumberOf = ({ vault }, card) =>
+  card.numberSealed && vault.open(card.numberSealed).toString();
+
+export const registryHashOf = (context, card) =>
+  context.vault.fingerprint(
+    'registry number',
+    plainNumber(registryNumberOf(context, card)),
+  );
+
+/** The columns that keep what a barcode said. */
+export const barcodeColumns = (context, license) =>
+  license && {
+    licenseHash: licenseHashOf(context, license),
+    barcodeSealed: context.vault.seal(
+      JSON.stringify({
+        name: license.name,
+        dob: license.dob,
+        expiresOn: license.expiresOn,
+      }),
+    ),
+  };
+
+export const barcodeOf = ({ vault }, submission) =>
+  submission.barcodeSealed && JSON.parse(vault.open(submission.barcodeSealed));
+
+export async function isNumberOnAnotherAccount(context, card) {
+  const holder = await context.db
+    .selectFrom('medicalCards')
+    .select('userId')
+    .where('numberHash', '=', registryHashOf(context, card))
+    .executeTakeFirst();
+  return Boolean(holder) && holder.userId !== card.userId;
+}
