@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { formatDate } from '../../rules/calendar.js';
@@ -8,6 +8,9 @@ import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
+
+// Android's picker is a dialog with its own buttons; iOS's is a bare wheel.
+const isInline = Platform.OS === 'ios';
 
 // The picker works in the phone's zone, so both conversions stay in it. Going
 // through UTC would move an evening in New York to the next day.
@@ -38,13 +41,20 @@ const DateField = ({ label, value, onChange, min, max }) => {
   const [isOpen, setOpen] = useState(false);
   const text = value ? formatDate(value) : t('device.date.choose');
   const pickerDate = within(value || toCalendarDate(new Date()), min, max);
-  // Android's picker is a dialog with its own buttons; iOS's is a bare wheel.
-  const isInline = Platform.OS === 'ios';
 
-  const choose = date => {
-    setOpen(false);
-    onChange(date);
-  };
+  // A new handler makes Android's dialog jump back to `value`, so these two
+  // stay the same however often the form redraws.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  const close = useCallback(() => setOpen(false), []);
+  const onPicked = useCallback((_event, time) => {
+    if (!isInline) {
+      setOpen(false);
+    }
+    latestOnChange.current(toCalendarDate(time));
+  }, []);
 
   return (
     <View style={styles.field}>
@@ -76,10 +86,8 @@ const DateField = ({ label, value, onChange, min, max }) => {
           value={toPhoneTime(pickerDate, 12)}
           minimumDate={min ? toPhoneTime(min, 0) : undefined}
           maximumDate={max ? toPhoneTime(max, 23) : undefined}
-          onValueChange={(_event, time) =>
-            (isInline ? onChange : choose)(toCalendarDate(time))
-          }
-          onDismiss={() => setOpen(false)}
+          onValueChange={onPicked}
+          onDismiss={close}
           style={styles.wheel}
         />
       )}
@@ -88,7 +96,10 @@ const DateField = ({ label, value, onChange, min, max }) => {
           small
           kind="secondary"
           label={t('device.date.done')}
-          onPress={() => choose(pickerDate)}
+          onPress={() => {
+            close();
+            onChange(pickerDate);
+          }}
         />
       )}
     </View>

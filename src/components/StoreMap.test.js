@@ -1,4 +1,3 @@
-import '../../test/support/device';
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import '../i18n';

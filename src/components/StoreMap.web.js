@@ -42,7 +42,7 @@ const StoreMap = ({ store, radiusKm, home, outline, style }) => {
       <Svg aria-hidden width={width} height={height}>
         {rings.length > 0 && (
           <>
-            <Rect width={width} height={height} fill={palette.infoTint} />
+            <Rect width={width} height={height} fill={palette.page} />
             <Path
               d={pathOf(rings, place)}
               fill={palette.tint}
@@ -79,7 +79,8 @@ const StoreMap = ({ store, radiusKm, home, outline, style }) => {
         />
         {rings.length > 0 && (
           <Locator
-            at={{ x: width - space.sm, y: space.sm }}
+            mapWidth={width}
+            onLeft={homeAt?.x > storeAt.x}
             rings={rings}
             store={store}
           />

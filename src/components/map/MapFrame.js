@@ -18,7 +18,11 @@ const MapFrame = ({ store, radiusKm, style, ...props }) => {
       accessible
       role="img"
       aria-label={label}
-      style={[styles.frame, { backgroundColor: palette.tint }, style]}
+      style={[
+        styles.frame,
+        { backgroundColor: palette.tint, borderColor: palette.border },
+        style,
+      ]}
       {...props}
     />
   );
@@ -30,6 +34,7 @@ const styles = StyleSheet.create({
   frame: {
     height: MAP_HEIGHT,
     borderRadius: radius.card,
+    borderWidth: 1,
     overflow: 'hidden',
     pointerEvents: 'none',
   },

@@ -1,7 +1,7 @@
 // What the browser's map draws over the land.
 import { useTranslation } from 'react-i18next';
 import { Circle, G, Path, Rect, Text } from 'react-native-svg';
-import { fonts, usePalette } from '../../theme';
+import { fonts, space, usePalette } from '../../theme';
 import { pathOf, projection, regionAround, scaleBar } from './geometry';
 
 const LOCATOR = { width: 72, height: 56 };
@@ -70,8 +70,8 @@ export const Scale = ({ at, pixelsPerKm }) => {
   );
 };
 
-/** The whole state, small, with the store on it. `at` is its top right corner. */
-export const Locator = ({ at, rings, store }) => {
+/** The whole state, small, with the store on it. `onLeft` keeps it clear of a pin. */
+export const Locator = ({ mapWidth, onLeft, rings, store }) => {
   const { surface, border, tint, outline, primary } = usePalette();
   const { place } = projection(
     regionAround(rings.flat()),
@@ -79,8 +79,9 @@ export const Locator = ({ at, rings, store }) => {
     LOCATOR.height,
   );
   const { x, y } = place(store);
+  const left = onLeft ? space.sm : mapWidth - space.sm - LOCATOR.width;
   return (
-    <G transform={moveTo({ x: at.x - LOCATOR.width, y: at.y })}>
+    <G transform={moveTo({ x: left, y: space.sm })}>
       <Rect {...LOCATOR} rx={12} fill={surface} stroke={border} />
       <Path
         d={pathOf(rings, place)}
