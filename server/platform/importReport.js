@@ -82,10 +82,14 @@ export class ImportReport {
     ].join('\n');
   }
 
-  #advance() {
-    this.#rows += 1;
-    if (this.#rows % PROGRESS_EVERY_ROWS === 0) {
-      this.#onProgress?.(`${figure(this.#rows)} rows so far…`);
+  /** Call it with a rising count; now and then it passes one on to `onProgress`. */
+  progress(count, what) {
+    if (count % PROGRESS_EVERY_ROWS === 0) {
+      this.#onProgress?.(`${figure(count)} ${what} so far…`);
     }
+  }
+
+  #advance() {
+    this.progress(++this.#rows, 'rows');
   }
 }

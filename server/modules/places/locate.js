@@ -1,0 +1,79 @@
+import { Refusal } from '../../platform/refusal.js';
+import { fullLine, splitUnit, toPlace } from './addressText.js';
+import { addBundledPlaces, findPlace } from './places.js';
+import { zipsOf } from './zipAreas.js';
+
+const outsideState = ({ name }) =>
+  new Refusal(
+    422,
+    'outside_delivery_area',
+    `Outside delivery area. We deliver only in ${name}.`,
+  );
+
+const invalid = (field, message) =>
+  new Refusal(422, 'invalid', message, { fields: { [field]: message } });
+
+async function listedPlace({ db }, placeId) {
+  const place = await findPlace(db, placeId);
+  if (!place) {
+    throw new Refusal(
+      422,
+      'unknown_place',
+      'That is not an address in our list. Search for it again.',
+    );
+  }
+  return place;
+}
+
+async function typedPlace({ db, profile, territory }, body) {
+  const zip = body.zip.slice(0, 5);
+  if (!territory.hasZip(zip)) {
+    throw outsideState(profile);
+  }
+  const center = (await zipsOf(profile)).get(zip);
+  const place = toPlace({
+    lat: 0,
+    lng: 0,
+    ...center,
+    line: body.line,
+    city: body.city,
+    zip,
+  });
+  if (!place) {
+    throw invalid('line', 'Enter the house number and street.');
+  }
+  // Someone who types a listed address gets its true position, and no wait for a reviewer.
+  const listed = await findPlace(db, place.id);
+  if (!listed && !center) {
+    throw invalid(
+      'zip',
+      `${zip} is not a ZIP code that we know in ${profile.name}.`,
+    );
+  }
+  return listed ?? { ...place, id: null };
+}
+
+/** Where a new address is: the columns of its row that never change, and any unit typed inline. */
+export async function locate(context, body) {
+  const { profile, territory } = context;
+  await addBundledPlaces(context);
+  const place = body.placeId
+    ? await listedPlace(context, body.placeId)
+    : await typedPlace(context, body);
+  const position = {
+    lat: place.lat,
+    lng: place.lng,
+    zip: place.zip || null,
+    state: profile.code,
+  };
+  if (!territory.contains(position)) {
+    throw outsideState(profile);
+  }
+  return {
+    ...position,
+    placeId: place.id,
+    line: fullLine(place, profile),
+    unit: body.placeId ? null : splitUnit(body.line).unit,
+    unchecked: place.id ? 0 : 1,
+  };
+}
