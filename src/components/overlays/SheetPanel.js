@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
@@ -15,6 +15,13 @@ const SheetPanel = ({ visible, title, footer, onHidden, children }) => {
   const palette = usePalette();
   const sheet = useRef();
 
+  // The library places the sheet again only when the sheet's own height changes.
+  // A point more or less does that when the window changes, as for a keyboard.
+  const [nudge, setNudge] = useState(0);
+  const windowWatcher = (
+    <View style={styles.window} onLayout={() => setNudge(last => 1 - last)} />
+  );
+
   useEffect(() => {
     if (visible) {
       sheet.current.show();
@@ -30,6 +37,7 @@ const SheetPanel = ({ visible, title, footer, onHidden, children }) => {
       defaultOverlayOpacity={0.5}
       overdrawEnabled={false}
       disableElevation
+      ExtraOverlayComponent={windowWatcher}
       backdropProps={BACKDROP}
       containerStyle={{
         ...styles.sheet,
@@ -62,6 +70,7 @@ const SheetPanel = ({ visible, title, footer, onHidden, children }) => {
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
+      <View style={{ height: nudge }} />
     </ActionSheet>
   );
 };
@@ -75,6 +84,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
     borderTopLeftRadius: radius.footer,
     borderTopRightRadius: radius.footer,
+  },
+  window: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 1,
+    pointerEvents: 'none',
   },
   heading: { paddingTop: space.xl, paddingHorizontal: space.xl },
   title: { flex: 1 },

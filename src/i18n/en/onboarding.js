@@ -5,7 +5,7 @@ export default {
   dob: 'Date of birth',
   signIn: 'Sign in',
   ageGate: {
-    headline: 'Your dispensary, at your door.',
+    headline: 'Your dispensary,\nat your door.',
     pitch:
       'Live menus from licensed stores. Pick an hour, and pay when it arrives.',
     question: 'First, when were you born?',
@@ -44,6 +44,7 @@ export default {
     medicalHint: 'A patient with a state registry card.',
     registryNumber: 'Registry number',
     registryHint: 'Medical limits and tax apply once your card is approved.',
+    registryMissing: 'Enter the number on your registry card.',
     next: 'Next: your ID',
     nextMessage:
       "You'll photograph your ID and take a selfie. You can browse while we review them.",
@@ -62,6 +63,8 @@ export default {
     send: 'Send code',
     haveCode: 'I already have a code',
     sent: 'If {{email}} has an account, a code is on its way. If none arrives, ask support for one.',
+    noMail:
+      'Codes are not sent by email here. Ask support for one, then enter it below.',
     code: 'Code',
     newPassword: 'New password',
     submit: 'Change password',

@@ -18,8 +18,6 @@ import {
 import { useRequestReset, useResetPassword } from '../../hooks/account';
 import { EmailField, NewPasswordField } from './fields';
 
-const FIELD_BY_CODE = { invalid_code: 'code' };
-
 const ResetPassword = ({ navigation, route }) => {
   const { t } = useTranslation();
   const request = useRequestReset();
@@ -30,7 +28,7 @@ const ResetPassword = ({ navigation, route }) => {
     defaultValues: { email: route.params.email, code: '', password: '' },
   });
   const { control } = form;
-  const onError = error => showFailure(form, error, FIELD_BY_CODE);
+  const onError = error => showFailure(form, error);
 
   const withEmail = action => async () => {
     form.clearErrors();
@@ -78,7 +76,14 @@ const ResetPassword = ({ navigation, route }) => {
       {hasCode ? (
         <>
           {request.isSuccess && (
-            <Notice message={t('onboarding.reset.sent', request.variables)} />
+            <Notice
+              message={t(
+                request.data.byMail
+                  ? 'onboarding.reset.sent'
+                  : 'onboarding.reset.noMail',
+                request.variables,
+              )}
+            />
           )}
           <TextField
             control={control}
@@ -86,8 +91,7 @@ const ResetPassword = ({ navigation, route }) => {
             label={t('onboarding.reset.code')}
             icon="key-outline"
             autoComplete="one-time-code"
-            autoCapitalize="characters"
-            autoCorrect={false}
+            inputMode="numeric"
           />
           <NewPasswordField
             control={control}

@@ -19,12 +19,19 @@ import { STEPS } from './SignUpSteps';
 
 const FIELD_BY_CODE = { email_taken: 'email' };
 
-// A number typed before switching back to recreational is neither checked nor sent.
-const resolver = ({ registryNumber, ...values }, ...rest) =>
-  zodResolver(signUpSchema)(
-    values.customerType === 'medical' ? { ...values, registryNumber } : values,
-    ...rest,
-  );
+// A number typed before switching back to recreational is not sent.
+const schemaWith = registryMissing =>
+  signUpSchema
+    .refine(
+      ({ customerType, registryNumber }) =>
+        customerType !== 'medical' || registryNumber,
+      { path: ['registryNumber'], message: registryMissing },
+    )
+    .transform(({ registryNumber, ...values }) =>
+      values.customerType === 'medical'
+        ? { ...values, registryNumber }
+        : values,
+    );
 
 const SignUp = ({ navigation, route }) => {
   const { t } = useTranslation();
@@ -32,7 +39,7 @@ const SignUp = ({ navigation, route }) => {
   const health = useHealth();
   const [index, setIndex] = useState(0);
   const form = useForm({
-    resolver,
+    resolver: zodResolver(schemaWith(t('onboarding.signUp.registryMissing'))),
     mode: 'onTouched',
     defaultValues: {
       email: '',
