@@ -15,7 +15,7 @@ const UNBUILT = [
 const phone = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
-  haste: { ...preset.haste, defaultPlatform: platform },
+  haste: { defaultPlatform: platform, platforms: preset.haste.platforms },
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/test'],
   testMatch: ['<rootDir>/{src,test/acceptance}/**/*.test.js'],
@@ -28,5 +28,5 @@ const phone = platform => ({
 
 module.exports = {
   projects: [phone('ios'), phone('android')],
-  testTimeout: 60_000,
+  testTimeout: 60000,
 };

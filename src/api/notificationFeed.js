@@ -2,7 +2,7 @@ import { api } from './client';
 import { listenTo } from './socket';
 
 /**
- * Calls `onNotification` once for each of a user's notifications, in order,
+ * Calls `onNotification` once for each of a user's notifications,
  * whether it came live or was missed. `lastSeen` is `{ read(), write(id) }` and
  * reads null after a sign-in. Returns a function that stops.
  */
@@ -12,14 +12,19 @@ export function followNotifications({
   onNotification,
   onRejoin,
 }) {
+  // With several server processes, a lower id can come after a higher one.
+  const accepted = new Set();
+  let floor = lastSeen.read();
   let newestId = 0;
   let hasGap = false;
   let isCatchingUp = false;
   let isStopped = false;
 
   function accept(notification) {
-    if (!isStopped && notification.id > lastSeen.read()) {
-      lastSeen.write(notification.id);
+    const { id } = notification;
+    if (!isStopped && floor !== null && id > floor && !accepted.has(id)) {
+      accepted.add(id);
+      lastSeen.write(Math.max(id, lastSeen.read()));
       onNotification(notification);
     }
   }
@@ -47,8 +52,9 @@ export function followNotifications({
 
   const stopListening = listenTo(`users:${userId}`, {
     onJoin({ latestId }, isRejoin) {
-      newestId = latestId ?? 0;
-      if (lastSeen.read() === null) {
+      newestId = latestId;
+      if (floor === null) {
+        floor = latestId;
         lastSeen.write(newestId);
       } else if (newestId > lastSeen.read()) {
         hasGap = true;
@@ -63,7 +69,7 @@ export function followNotifications({
         newestId = Math.max(newestId, notification.id);
         if (hasGap) {
           catchUp();
-        } else if (lastSeen.read() !== null) {
+        } else {
           accept(notification);
         }
       },

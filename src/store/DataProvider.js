@@ -1,4 +1,8 @@
-import { QueryClientProvider, useQuery } from '@tanstack/react-query';
+import {
+  focusManager,
+  QueryClientProvider,
+  useQuery,
+} from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { Provider, useDispatch, useSelector } from 'react-redux';
 import { persistStore } from 'redux-persist';
@@ -7,7 +11,7 @@ import { watchConnectivity } from '../api/connectivity';
 import { createQueryClient, healthQuery, meQuery } from '../api/queryClient';
 import { clockCompared } from './clock';
 import { createStore } from './createStore';
-import { disconnect, resumeSession } from './lifecycle';
+import { disconnect, resumeSession, saveNow } from './lifecycle';
 import { createOfflineCache } from './offlineCache';
 import { selectUser, userRefreshed } from './session';
 
@@ -21,7 +25,12 @@ function createData() {
     ...services,
     store,
     start() {
-      stops.unshift(watchConnectivity(), services.offlineCache.start());
+      stops.unshift(
+        watchConnectivity(),
+        services.offlineCache.start(),
+        // A sleeping app runs no timers, and may be killed without notice.
+        focusManager.subscribe(isAwake => isAwake || store.dispatch(saveNow())),
+      );
       return store.dispatch(resumeSession());
     },
     stop: () => stops.forEach(stop => stop()),

@@ -1,5 +1,4 @@
 import storage from '@react-native-async-storage/async-storage';
-import { focusManager } from '@tanstack/react-query';
 import { answerKept, answersForgotten } from './offlineIndex';
 
 const PREFIX = 'offline:';
@@ -24,12 +23,12 @@ const firstPages = data =>
  * Keeps the answers of queries marked `meta: { keepOffline: true }`. The saved
  * state lists them; each body is an item of its own, read only when a screen
  * asks for that query, so a full cache costs a cold start nothing. With
- * `meta.live`, pushed changes are saved only when the app goes to sleep.
+ * `meta.live`, pushed changes wait for `flush`.
  */
 export function createOfflineCache(store, queryClient) {
   const queries = queryClient.getQueryCache();
   const due = new Set();
-  const dueAtSleep = new Set();
+  const dueAtFlush = new Set();
   const onDisk = new WeakMap();
   let work = Promise.resolve();
   let timer;
@@ -79,7 +78,7 @@ export function createOfflineCache(store, queryClient) {
       onDisk.set(query, data);
       queryClient.setQueryData(query.queryKey, data, { updatedAt: fetchedAt });
       due.delete(query);
-      dueAtSleep.delete(query);
+      dueAtFlush.delete(query);
     }
   }
 
@@ -102,7 +101,7 @@ export function createOfflineCache(store, queryClient) {
       }
     } else if (action?.type === 'success') {
       if (action.manual && query.meta.live) {
-        dueAtSleep.add(query);
+        dueAtFlush.add(query);
       } else {
         due.add(query);
         clearTimeout(timer);
@@ -116,7 +115,7 @@ export function createOfflineCache(store, queryClient) {
     }
   }
 
-  const flush = () => saveAll(due, dueAtSleep);
+  const flush = () => saveAll(due, dueAtFlush);
 
   /** Call once the saved state has loaded. Returns a function that stops. */
   function start() {
@@ -124,7 +123,6 @@ export function createOfflineCache(store, queryClient) {
     enqueue(removeUnlisted);
     const stops = [
       queries.subscribe(onQueryEvent),
-      focusManager.subscribe(isFocused => isFocused || flush()),
       store.subscribe(() => {
         const before = known;
         known = index();

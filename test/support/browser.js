@@ -1,0 +1,157 @@
+// The browser build in Chromium, against the real server. Build it first; it is
+// read from WEB_DIR, or dist/. Chromium is CHROMIUM_PATH, or found on the PATH.
+//
+//   test('…', async t => {
+//     const { server, open } = await startBrowser(t);   // takes server.js's options too
+//     const sam = await server.world.addCustomer();
+//     const page = await open({ as: sam });             // one phone; open one per role
+//     await press(page, 'Take photo');
+//     await checkScreen(page, 'home');                  // see browserChecks.js
+//   });
+//
+// open() also takes `size: SMALL_PHONE` and Playwright's context options, such as
+// `colorScheme` or `timezoneId`. Cut a phone off with page.context().setOffline(true).
+// A test fails on a console error, an uncaught error or a request to another origin.
+import { expect } from 'expect';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { PHONE } from './browserChecks.js';
+import { startServer } from './server.js';
+
+export { checkScreen, PHONE, SMALL_PHONE } from './browserChecks.js';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const CONTROLS = 'button link tab radio checkbox switch option menuitem';
+// Chromium itself logs every refusal and every call made with no network.
+const EXPECTED_ERRORS =
+  /status of (4\d\d|50[234])|net::ERR_|^WebSocket connection to/;
+
+function findChromium() {
+  const path =
+    process.env.CHROMIUM_PATH ??
+    process.env.PATH.split(delimiter)
+      .flatMap(folder => CHROMIUM_NAMES.map(name => join(folder, name)))
+      .find(existsSync);
+  if (!path) {
+    throw new Error('Install Chromium, or set CHROMIUM_PATH.');
+  }
+  return path;
+}
+
+export const launchChromium = () =>
+  chromium.launch({
+    executablePath: findChromium(),
+    // Even a faulty build reaches nothing but the test's server.
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+  });
+
+/** What a sign-in leaves in the browser, as version 1 of the saved state. */
+async function savedSessionOf(server, who) {
+  const { body: user } = await server.as(who).get('/me');
+  const session = {
+    user,
+    pushToken: `push-${user.id}`,
+    lastNotificationId: null,
+  };
+  const saved = {
+    session: JSON.stringify(session),
+    _persist: JSON.stringify({ version: 1, rehydrated: true }),
+  };
+  const localStorage = [
+    { name: 'sessionToken', value: who.token },
+    { name: 'persist:app', value: JSON.stringify(saved) },
+  ];
+  return { cookies: [], origins: [{ origin: server.url, localStorage }] };
+}
+
+function watchForProblems(context, origin, problems) {
+  context.on('console', message => {
+    if (message.type() === 'error' && !EXPECTED_ERRORS.test(message.text())) {
+      problems.push(`Console: ${message.text()}`);
+    }
+  });
+  context.on('weberror', event => problems.push(event.error().stack));
+  context.on('request', request => {
+    const url = request.url();
+    if (url.startsWith('http') && new URL(url).origin !== origin) {
+      problems.push(`Request to another origin: ${url}`);
+    }
+  });
+  context.on('response', response => {
+    const isFile = !['xhr', 'fetch'].includes(
+      response.request().resourceType(),
+    );
+    if (isFile && response.status() >= 400) {
+      problems.push(`Missing file: ${response.url()}`);
+    }
+  });
+}
+
+export async function startBrowser(t, serverOptions) {
+  const server = await startServer(null, serverOptions);
+  const problems = [];
+  let browser;
+  t.after(async () => {
+    await browser?.close();
+    await server.close();
+    expect(problems).toEqual([]);
+  });
+  browser = await launchChromium();
+
+  async function open({ as, size = PHONE, ...options } = {}) {
+    const context = await browser.newContext({
+      viewport: size,
+      hasTouch: true,
+      locale: 'en-US',
+      timezoneId: 'America/New_York',
+      storageState: as && (await savedSessionOf(server, as)),
+      ...options,
+    });
+    context.setDefaultTimeout(20_000);
+    watchForProblems(context, server.url, problems);
+    const page = await context.newPage();
+    await page.goto(server.url);
+    return page;
+  }
+
+  return { server, open, problems };
+}
+
+/** Any control, by its whole label or a RegExp. */
+export const control = (page, name) =>
+  CONTROLS.split(' ')
+    .map(role => page.getByRole(role, { name, exact: true }))
+    .reduce((any, locator) => any.or(locator));
+
+export const press = (page, name) => control(page, name).click();
+
+export const openTab = (page, name) =>
+  page
+    .getByRole('tab', { name: new RegExp(`^${name}(,|$)`) })
+    .last()
+    .click();
+
+export const type = (page, label, text) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+
+const visibleText = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true }).first();
+
+export const see = (page, text) => visibleText(page, text).waitFor();
+
+export const seeNo = (page, text) =>
+  visibleText(page, text).waitFor({ state: 'detached' });
+
+/** Presses the control that opens the camera, and answers with these JPEG bytes. */
+export async function uploadPhoto(page, name, buffer) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, name),
+  ]);
+  await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+/** Resolves once the app can start again with no network. */
+export const waitUntilInstalled = page =>
+  page.waitForFunction(() => navigator.serviceWorker.controller);
