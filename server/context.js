@@ -2,6 +2,7 @@ import { mkdirSync } from 'node:fs';
 import { createSessions } from './modules/accounts/sessions.js';
 import { createCatalog } from './modules/menus/catalog.js';
 import { createRelay } from './modules/notifications/relay.js';
+import { createImageReader } from './modules/verification/index.js';
 import { createClock } from './platform/clock.js';
 import { openDatabase } from './platform/database.js';
 import { openVault } from './platform/encryptionKey.js';
@@ -40,7 +41,9 @@ export async function openContext(
   context.sessions = createSessions(context);
   context.catalog = createCatalog(context);
   context.relay = createRelay(context);
+  context.imageReader = createImageReader();
   context.close = async () => {
+    context.imageReader.close();
     await db.destroy();
   };
   return context;

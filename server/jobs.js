@@ -1,6 +1,9 @@
 import { forgetExpiredSessions } from './modules/accounts/sessions.js';
+import { purgeImages } from './modules/verification/index.js';
 import { HOUR } from './platform/clock.js';
 import { forgetOldAttempts } from './platform/rateLimit.js';
+import { refreshFeeds } from './workflows/feeds/refreshFeeds.js';
+import { sendExpiryReminders } from './workflows/verifying/reminders.js';
 
 export const JOBS = [
   { name: 'forget old attempts', everyMs: HOUR, run: forgetOldAttempts },
@@ -9,4 +12,8 @@ export const JOBS = [
     everyMs: HOUR,
     run: forgetExpiredSessions,
   },
+  // Each feed keeps its own five-minute time; this only looks for those due.
+  { name: 'refresh feeds', everyMs: 5000, run: refreshFeeds },
+  { name: 'send expiry reminders', everyMs: HOUR, run: sendExpiryReminders },
+  { name: 'purge images', everyMs: HOUR, run: purgeImages },
 ];

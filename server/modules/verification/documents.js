@@ -8,7 +8,7 @@ import { PAGE_SIZE, pageOf, readCursor } from '../../platform/paging.js';
 const queuePosition = z.tuple([z.int(), z.uuid()]);
 
 /** Retired documents are `replaced`, `rejected`, `revoked` or `removed`. */
-const isInUse = status => status === 'pending' || status === 'approved';
+export const isInUse = status => status === 'pending' || status === 'approved';
 
 /** The queries of one table. Writes expect the owner to be locked. */
 function documentsIn(table) {

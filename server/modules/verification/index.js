@@ -1,6 +1,11 @@
 import { medicalCards } from './documents.js';
 
-export { eraseVerification, idSubmissions, medicalCards } from './documents.js';
+export {
+  eraseVerification,
+  idSubmissions,
+  isInUse,
+  medicalCards,
+} from './documents.js';
 export { createImageReader } from './imageReader.js';
 export {
   approvedIdPhoto,
@@ -12,7 +17,8 @@ export {
 export {
   barcodeColumns,
   barcodeOf,
-  isNumberOnAnotherAccount,
+  findLicenseHolders,
+  findNumberHolders,
   licenseHashOf,
   registryHashOf,
   registryNumberOf,

@@ -35,11 +35,22 @@ export const barcodeColumns = (context, license) =>
 export const barcodeOf = ({ vault }, submission) =>
   submission.barcodeSealed && JSON.parse(vault.open(submission.barcodeSealed));
 
-export async function isNumberOnAnotherAccount(context, card) {
-  const holder = await context.db
-    .selectFrom('medicalCards')
-    .select('userId')
-    .where('numberHash', '=', registryHashOf(context, card))
-    .executeTakeFirst();
-  return Boolean(holder) && holder.userId !== card.userId;
-}
+/** Maps each hash to the customer on whose account that number is approved. */
+const holdersIn = (table, hashColumn, userColumn) => async (db, hashes) => {
+  const wanted = hashes.filter(Boolean);
+  const rows = wanted.length
+    ? await db
+        .selectFrom(table)
+        .select([hashColumn, userColumn])
+        .where(hashColumn, 'in', wanted)
+        .execute()
+    : [];
+  return new Map(rows.map(row => [row[hashColumn], row[userColumn]]));
+};
+
+export const findLicenseHolders = holdersIn('users', 'licenseHash', 'id');
+export const findNumberHolders = holdersIn(
+  'medicalCards',
+  'numberHash',
+  'userId',
+);

@@ -3,11 +3,15 @@ export const verificationTables = {
     columns: {
       id: 'sortable',
       userId: 'text',
+
+      // pending, approved, rejected, revoked or replaced
       status: 'text',
       legalName: 'text',
       dob: 'text',
       barcodeSealed: 'bytes?',
       licenseHash: 'text?',
+      searchName: 'text?',
+      uploadHash: 'text?',
       idExpiresOn: 'text?',
       reason: 'text?',
       reviewerId: 'text?',
@@ -24,7 +28,10 @@ export const verificationTables = {
       // pending, approved, rejected, revoked, removed or replaced
       status: 'text',
       numberSealed: 'bytes?',
+
+      // Set only while approved, so that the unique index keeps a number to one account.
       numberHash: 'text?',
+      uploadHash: 'text?',
       expiresOn: 'text',
       allotmentMg: 'int?',
       reason: 'text?',
@@ -33,7 +40,8 @@ export const verificationTables = {
       createdAt: 'int',
     },
     key: ['id'],
-    indexes: [['userId'], ['status', 'createdAt']],
+    unique: [['numberHash']],
+    indexes: [['userId'], ['status', 'createdAt'], ['status', 'expiresOn']],
   },
   images: {
     columns: {

@@ -1,0 +1,17 @@
+import { test } from 'node:test';
+import { expect } from 'expect';
+import { maskNumber, plainNumber } from './documentNumbers.js';
+
+test('a number is the same however it is spaced or dashed', () => {
+  expect([' mmp-00 123', 'MMP–00.123', 'ＭＭＰ00123'].map(plainNumber)).toEqual(
+    Array(3).fill('MMP00123'),
+  );
+});
+
+test('a mask shows the last four characters, or less of a short number', () => {
+  expect(['MMP-0012345', '1234', '7'].map(maskNumber)).toEqual([
+    '••••2345',
+    '••••34',
+    '••••',
+  ]);
+});

@@ -1,0 +1,73 @@
+import { lockCaller, updateUser } from '../../modules/accounts/index.js';
+import {
+  isInUse,
+  medicalCards,
+  reencodePhotos,
+} from '../../modules/verification/index.js';
+import { transact } from '../../platform/database.js';
+import { found, Refusal } from '../../platform/refusal.js';
+import { cancelOpenReservations } from '../reserving/cancelling.js';
+import { fileUpload } from './uploading.js';
+
+export function requireUnexpired({ clock }, expiresOn) {
+  if (expiresOn < clock.today()) {
+    const message = 'That card has expired.';
+    throw new Refusal(422, 'card_expired', message, {
+      fields: { expiresOn: message },
+    });
+  }
+}
+
+/** An approved card stays good while its renewal waits. */
+export function submitCard(context, userId, upload) {
+  const { registryNumber, expiresOn } = upload.fields;
+  requireUnexpired(context, expiresOn);
+  return fileUpload(context, {
+    documents: medicalCards,
+    userId,
+    upload,
+    prepare: async () => ({
+      photos: await reencodePhotos(context, upload.photos),
+      expiresOn,
+    }),
+    admit(_trx, customer) {
+      const numberSealed = registryNumber
+        ? context.vault.seal(registryNumber)
+        : customer.registryNumberSealed;
+      if (!numberSealed) {
+        const message = 'Enter the number on your card.';
+        throw new Refusal(422, 'invalid', message, {
+          fields: { registryNumber: message },
+        });
+      }
+      return { numberSealed };
+    },
+  });
+}
+
+export const removeCard = (context, user, id) =>
+  transact(context.db, async trx => {
+    const customer = await lockCaller(trx, user.id);
+    const cards = await medicalCards.ofUser(trx, user.id);
+    const card = found(
+      cards.find(row => row.id === id),
+      'card',
+    );
+    if (card.status === 'approved') {
+      await cancelOpenReservations(trx, context, customer, {
+        actor: user,
+        reason: 'card_removed',
+        program: 'medical',
+      });
+    }
+    if (!cards.some(other => other !== card && isInUse(other.status))) {
+      await updateUser(trx, user.id, {
+        customerType: 'recreational',
+        registryNumberSealed: null,
+      });
+    }
+    return medicalCards.update(trx, context, id, {
+      status: 'removed',
+      numberHash: null,
+    });
+  });

@@ -1,0 +1,108 @@
+import { approvalBlockers } from '../../../rules/idReview.js';
+import { updateUser } from '../../modules/accounts/index.js';
+import { notify } from '../../modules/notifications/index.js';
+import {
+  barcodeOf,
+  idSubmissions,
+  licenseHashOf,
+} from '../../modules/verification/index.js';
+import { Refusal } from '../../platform/refusal.js';
+import { adoptCarriedPurchases } from '../allotment/carryOver.js';
+import { cancelOpenReservations } from '../reserving/cancelling.js';
+import { MESSAGES } from './messages.js';
+import { refuseDuplicate, reviewerActionsOn } from './reviewing.js';
+
+const BLOCKER_MESSAGES = {
+  under_age: 'This ID belongs to someone under age, so it cannot be approved.',
+  id_expired: 'This ID has expired, so it cannot be approved.',
+};
+
+export const blockersOf = (context, submission, expiresOn) =>
+  approvalBlockers({
+    account: submission,
+    barcode: barcodeOf(context, submission),
+    expiresOn,
+    today: context.clock.today(),
+    minimumAge: context.profile.minimumAge,
+  });
+
+async function approve({ trx, context, customer, document, decide }, decision) {
+  const [blocker] = blockersOf(context, document, decision.idExpiresOn);
+  if (blocker) {
+    throw new Refusal(422, blocker, BLOCKER_MESSAGES[blocker]);
+  }
+  // A typed date cannot outlast the barcode's, and an unread ID leaves the last license bound.
+  const [idExpiresOn] = [
+    decision.idExpiresOn,
+    barcodeOf(context, document)?.expiresOn,
+  ]
+    .filter(Boolean)
+    .sort();
+  const licenseHash =
+    document.licenseHash ??
+    licenseHashOf(context, {
+      issuer: decision.idIssuer,
+      number: decision.idNumber,
+    }) ??
+    customer.licenseHash;
+  await updateUser(trx, customer.id, {
+    verifyStatus: 'approved',
+    rejectReason: null,
+    legalName: document.legalName,
+    dob: document.dob,
+    idExpiresOn,
+    licenseHash,
+  }).catch(
+    refuseDuplicate(
+      'license_in_use',
+      'This ID is already approved on another account.',
+    ),
+  );
+  if (licenseHash) {
+    await adoptCarriedPurchases(trx, context, customer.id, licenseHash);
+  }
+  const previous = await idSubmissions.approvedOf(trx, customer.id);
+  if (previous) {
+    await idSubmissions.update(trx, context, previous.id, {
+      status: 'replaced',
+    });
+  }
+  await notify(trx, context, customer, MESSAGES.idApproved);
+  return decide({ status: 'approved', idExpiresOn });
+}
+
+async function reject({ trx, context, customer, decide }, { reason }) {
+  if (customer.verifyStatus !== 'approved') {
+    await updateUser(trx, customer.id, {
+      verifyStatus: 'rejected',
+      rejectReason: reason,
+    });
+  }
+  await notify(trx, context, customer, MESSAGES.idRejected);
+  return decide({ status: 'rejected', reason });
+}
+
+async function revoke(
+  { trx, context, customer, reviewer, decide },
+  { reason },
+) {
+  const waiting = await idSubmissions.pendingOf(trx, customer.id);
+  await updateUser(trx, customer.id, {
+    verifyStatus: waiting ? 'pending' : 'rejected',
+    rejectReason: waiting ? null : reason,
+    idExpiresOn: null,
+    licenseHash: null,
+  });
+  await cancelOpenReservations(trx, context, customer, {
+    actor: reviewer,
+    reason: 'id_revoked',
+  });
+  await notify(trx, context, customer, MESSAGES.idRevoked);
+  return decide({ status: 'revoked', reason });
+}
+
+const idAction = reviewerActionsOn(idSubmissions);
+
+export const approveId = idAction('pending', 'id_approved', approve);
+export const rejectId = idAction('pending', 'id_rejected', reject);
+export const revokeId = idAction('approved', 'id_revoked', revoke);

@@ -1,0 +1,154 @@
+import { z } from 'zod';
+import { requiredText } from '../../../rules/schemas/common.js';
+import {
+  idDecisionSchema,
+  identitySchema,
+  reasonSchema,
+} from '../../../rules/schemas/verification.js';
+import { presentUser, userSchema } from '../../modules/accounts/index.js';
+import { idParams } from '../../platform/http.js';
+import { cursorQuery, listOf } from '../../platform/paging.js';
+import { foundCustomerSchema, searchCustomers } from './customerSearch.js';
+import { approveId, rejectId, revokeId } from './idDeciding.js';
+import { correctIdentity, submitId } from './idSubmitting.js';
+import { viewIdPhoto } from './photos.js';
+import { presentSubmission, submissionSchema } from './presenting.js';
+import {
+  listSubmissions,
+  reviewedSubmissionSchema,
+  showSubmission,
+} from './queues.js';
+import { receiveUpload } from './uploading.js';
+
+const SIDES = ['front', 'back', 'selfie'];
+
+export function idRoutes(app, context) {
+  const customers = { access: ['customer'] };
+  const reviewers = { access: ['reviewer'] };
+
+  app.post(
+    '/id-submissions',
+    {
+      config: customers,
+      schema: {
+        summary: 'Send an ID for review',
+        description:
+          'Multipart: the photos `front`, `back` and `selfie`, and optionally a new `legalName` or `dob`.',
+        response: { 201: submissionSchema },
+      },
+    },
+    async (request, reply) => {
+      const upload = await receiveUpload(
+        context,
+        request,
+        SIDES,
+        identitySchema,
+      );
+      const submission = await submitId(context, request.user.id, upload);
+      return reply.code(201).send(presentSubmission(submission));
+    },
+  );
+
+  app.patch(
+    '/me/identity',
+    {
+      config: customers,
+      schema: {
+        summary: 'Correct the name or birth date before approval',
+        body: identitySchema,
+        response: { 200: userSchema },
+      },
+    },
+    async ({ user, body }) =>
+      presentUser(await correctIdentity(context, user.id, body)),
+  );
+
+  app.get(
+    '/id-submissions',
+    {
+      config: { access: ['customer', 'reviewer'] },
+      schema: {
+        summary: 'A customer’s current IDs, or the reviewer’s queue',
+        querystring: cursorQuery,
+        response: {
+          200: listOf(z.union([submissionSchema, reviewedSubmissionSchema])),
+        },
+      },
+    },
+    ({ user, query }) => listSubmissions(context, user, query.cursor),
+  );
+
+  app.get(
+    '/id-submissions/:id',
+    {
+      config: reviewers,
+      schema: {
+        summary: 'One ID beside its account',
+        params: idParams,
+        response: { 200: reviewedSubmissionSchema },
+      },
+    },
+    ({ params }) => showSubmission(context, params.id),
+  );
+
+  for (const side of SIDES) {
+    app.get(
+      `/id-submissions/:id/${side}`,
+      {
+        config: { access: ['reviewer', 'driver'] },
+        schema: { summary: `An ID’s ${side}, as a JPEG`, params: idParams },
+      },
+      async ({ user, params }, reply) => {
+        const bytes = await viewIdPhoto(context, user, params.id, side);
+        return reply.type('image/jpeg').send(bytes);
+      },
+    );
+  }
+
+  app.post(
+    '/id-submissions/:id/decision',
+    {
+      config: reviewers,
+      schema: {
+        summary: 'Approve or reject an ID',
+        params: idParams,
+        body: idDecisionSchema,
+        response: { 200: submissionSchema },
+      },
+    },
+    async ({ user, params, body }) => {
+      const decide = body.approve ? approveId : rejectId;
+      return presentSubmission(await decide(context, user, params.id, body));
+    },
+  );
+
+  app.post(
+    '/id-submissions/:id/revoke',
+    {
+      config: reviewers,
+      schema: {
+        summary: 'Revoke an ID and cancel its open orders',
+        params: idParams,
+        body: reasonSchema,
+        response: { 200: submissionSchema },
+      },
+    },
+    async ({ user, params, body }) =>
+      presentSubmission(await revokeId(context, user, params.id, body)),
+  );
+
+  app.get(
+    '/customers',
+    {
+      config: reviewers,
+      schema: {
+        summary: 'Find approved customers by email or name',
+        querystring: cursorQuery.extend({
+          q: requiredText(254, 'Enter a name or an email.'),
+        }),
+        response: { 200: listOf(foundCustomerSchema) },
+      },
+    },
+    ({ query }) => searchCustomers(context, query),
+  );
+}

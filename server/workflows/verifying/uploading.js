@@ -1,0 +1,56 @@
+import { lockCaller } from '../../modules/accounts/index.js';
+import {
+  readUpload,
+  saveImages,
+  uploadHashOf,
+} from '../../modules/verification/index.js';
+import { HOUR } from '../../platform/clock.js';
+import { transact } from '../../platform/database.js';
+import { parseOrRefuse } from '../../platform/http.js';
+import { spendAttempt } from '../../platform/rateLimit.js';
+
+const UPLOADS_PER_CUSTOMER = { name: 'upload', max: 20, windowMs: HOUR };
+
+export async function receiveUpload(context, request, sides, fieldsSchema) {
+  await spendAttempt(context, UPLOADS_PER_CUSTOMER, request.user.id);
+  const { photos, fields } = await readUpload(request, sides);
+  return { photos, fields: parseOrRefuse(fieldsSchema, fields) };
+}
+
+/**
+ * Makes an upload the customer's one pending document. A repeat gets the document that it already
+ * made. Anything else replaces that one under a new id, so nobody approves photos they did not see.
+ *
+ * `prepare` does the slow work, outside the transaction, and returns `{ photos, ...columns }`.
+ * `admit(trx, customer)` returns the columns that depend on the locked customer.
+ */
+export async function fileUpload(
+  context,
+  { documents, userId, upload, prepare, admit },
+) {
+  const uploadHash = uploadHashOf(context, upload);
+  const earlier = await documents.pendingOf(context.db, userId);
+  if (earlier?.uploadHash === uploadHash) {
+    return earlier;
+  }
+  const { photos, ...columns } = await prepare();
+  return transact(context.db, async trx => {
+    const customer = await lockCaller(trx, userId);
+    const admitted = await admit(trx, customer);
+    const pending = await documents.pendingOf(trx, userId);
+    if (pending?.uploadHash === uploadHash) {
+      return pending;
+    }
+    if (pending) {
+      await documents.update(trx, context, pending.id, { status: 'replaced' });
+    }
+    const document = await documents.add(trx, context, {
+      ...columns,
+      ...admitted,
+      userId,
+      uploadHash,
+    });
+    await saveImages(trx, context, document, photos);
+    return document;
+  });
+}
