@@ -1,0 +1,123 @@
+// Sends IDs and cards through the API, as the app does.
+
+import sharp from 'sharp';
+import { addStaff } from '../../server/modules/accounts/index.js';
+import { idBack } from './idImages.js';
+import { startServer } from './server.js';
+
+export const ID_EXPIRES_ON = '2035-05-04';
+
+/** A small photo with no barcode, for tests that do not look at the picture. */
+export const plainPhoto = (background = 'gray') =>
+  sharp({ create: { width: 64, height: 48, channels: 3, background } })
+    .jpeg()
+    .toBuffer();
+
+export function formOf(parts) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(parts)) {
+    if (Buffer.isBuffer(value)) {
+      form.append(
+        name,
+        new Blob([value], { type: 'image/jpeg' }),
+        `${name}.jpg`,
+      );
+    } else if (value !== undefined) {
+      form.append(name, value);
+    }
+  }
+  return form;
+}
+
+/** `license` is the person on the barcode. Without one the back is unreadable. */
+export async function sendId(client, { license, ...parts } = {}) {
+  const photo = await plainPhoto();
+  const back = license ? await idBack(license) : photo;
+  return client.post(
+    '/id-submissions',
+    formOf({ front: photo, back, selfie: photo, ...parts }),
+  );
+}
+
+export const sendCard = async (client, parts) =>
+  client.post(
+    '/medical-cards',
+    formOf({
+      registryNumber: 'MMP-0012345',
+      expiresOn: '2027-12-31',
+      photo: await plainPhoto(),
+      ...parts,
+    }),
+  );
+
+/** A reviewer's actions, each on an ID or card as the API returned it. */
+const deskOf = client => ({
+  ...client,
+  approveId: ({ id }, more) =>
+    client.post(`/id-submissions/${id}/decision`, {
+      approve: true,
+      idExpiresOn: ID_EXPIRES_ON,
+      ...more,
+    }),
+  rejectId: ({ id }, reason = 'photo_unclear') =>
+    client.post(`/id-submissions/${id}/decision`, { approve: false, reason }),
+  revokeId: ({ id }) =>
+    client.post(`/id-submissions/${id}/revoke`, { reason: 'Reported stolen.' }),
+  approveCard: ({ id }, more) =>
+    client.post(`/medical-cards/${id}/decision`, { approve: true, ...more }),
+  rejectCard: ({ id }) =>
+    client.post(`/medical-cards/${id}/decision`, {
+      approve: false,
+      reason: 'card_name_mismatch',
+    }),
+  revokeCard: ({ id }) =>
+    client.post(`/medical-cards/${id}/revoke`, {
+      reason: 'Withdrawn by the registry.',
+    }),
+});
+
+let signUps = 0;
+
+/** A client for a customer who has signed up and sent nothing yet. */
+export async function newCustomer(server, details) {
+  const { body } = await server.as().post('/auth/signup', {
+    email: `newcomer${++signUps}@example.com`,
+    password: 'a long password',
+    legalName: 'Sam Rivera',
+    dob: '1990-05-04',
+    phone: '860-555-0100',
+    customerType: 'recreational',
+    ...details,
+  });
+  const client = server.as(body.token);
+  return {
+    ...client,
+    ...body,
+    me: async () => (await client.get('/me')).body,
+    notifications: async () =>
+      (await client.get('/notifications?after=0')).body.items,
+  };
+}
+
+export async function newReviewer(server, name) {
+  const { context } = server;
+  const email = `reviewer${++signUps}@example.com`;
+  const user = await addStaff(context, {
+    role: 'reviewer',
+    email,
+    name,
+    password: 'a long password',
+  });
+  const token = await context.sessions.start(context.db, user);
+  return { ...deskOf(server.as(token)), id: user.id, legalName: name };
+}
+
+/** A server with one reviewer, `desk`, and one new customer, `sam`. */
+export async function startReviewing(t, details, options) {
+  const server = await startServer(t, options);
+  return {
+    server,
+    desk: await newReviewer(server, 'Rita Chen'),
+    sam: await newCustomer(server, details),
+  };
+}
