@@ -3,6 +3,7 @@
 
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
+import { getPriority, setPriority } from 'node:os';
 import {
   MAX_PHOTO_BYTES,
   MAX_PHOTO_MB,
@@ -11,6 +12,8 @@ import {
 import { Refusal } from '../../platform/refusal.js';
 
 const WORKER_FILE = new URL('./imageWorker.js', import.meta.url);
+// Requests come first, but a busy machine must not starve the photos.
+const WORKER_NICENESS = 5;
 
 const PROBLEMS = {
   photo_too_large: [
@@ -50,20 +53,22 @@ function createWorker({ jobMs, idleMs }) {
     child?.kill('SIGKILL');
   }
 
-  function start() {
+  async function start() {
     // The empty environment keeps the encryption key away from the image decoders.
     child = fork(WORKER_FILE, {
       env: {},
       execArgv: [],
       serialization: 'advanced',
     });
+    await once(child, 'spawn');
+    setPriority(child.pid, Math.max(getPriority(), WORKER_NICENESS));
     child.channel.unref();
   }
 
   async function run(message) {
     clearTimeout(timer);
     if (!child?.connected || child.killed) {
-      start();
+      await start();
     }
     timer = setTimeout(stop, jobMs);
     const answered = new AbortController();
