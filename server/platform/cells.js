@@ -45,6 +45,7 @@ const NUMBER_FORMS = [
 function readingsOf(text) {
   const [, sign, digits] = text
     .replace(/\s/g, ' ')
+    .replace(/^\((.*)\)$/, '-$1')
     .match(/^'?([-−–+]?) ?(.*)$/);
   const values = NUMBER_FORMS.filter(({ form }) => form.test(digits)).map(
     ({ decimal }) =>
@@ -96,10 +97,7 @@ export const parseWholeNumber = cellParser((text, refuse) => {
 
 /** Dollars as cents: `$40`, `40.00 USD`, `40,5`, `$1,200`. `1.200` is ambiguous. */
 export const parseCents = cellParser((text, refuse) => {
-  const amount = text
-    .replace(/usd|(us)?\$/i, '')
-    .trim()
-    .replace(/^\((.*)\)$/, '-$1');
+  const amount = text.replace(/usd|(us)?\$/i, '').trim();
   const readings = readingsOf(amount);
   if (readings.length > 1 && amount.includes('.')) {
     refuse(eitherOf(readings));

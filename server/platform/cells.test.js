@@ -42,6 +42,7 @@ const cases = {
   parseDegrees: [
     ['-72.5', -72.5],
     ['41,765', 41.765],
+    ['(72.5)', -72.5],
     ['72.5° W', -72.5],
     ['41.765.560', /decimal degrees/],
     ['N', /decimal degrees/],

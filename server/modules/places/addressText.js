@@ -15,7 +15,7 @@ const UNIT = new RegExp(
 const HOUSE =
   /^(\d{1,6})(?!\d|(?:st|nd|rd|th)\b)( ?- ?\d+[a-z]?\b| \d\/\d| ?½|-?[a-z]\b| [a-df-mp-rt-vx-z](?= \S+ \S))?/i;
 
-const tidy = text => text.replace(/\s+/g, ' ').trim();
+const tidy = text => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
 /** Lower-case words of ASCII letters and digits, which are safe in a LIKE pattern. */
 export const wordsOf = text =>

@@ -26,7 +26,7 @@ const TABLE = {
 function featureEntry(text, line) {
   let feature;
   try {
-    feature = JSON.parse(text);
+    feature = JSON.parse(text.replace(/,\s*$/, ''));
   } catch {
     return {
       line,
@@ -75,7 +75,7 @@ async function* readFeatures(source) {
 
 async function isGeoJson(source) {
   for await (const block of readTextBlocks(source)) {
-    return block.trimStart().startsWith('{');
+    return /^\s*(\{|\[\s*\{)/.test(block);
   }
 }
 
