@@ -4,3 +4,7 @@ export const LICENSE_TYPES = ['medical', 'adultUse', 'hybrid'];
 export const isLicensedOn = (store, date) =>
   Boolean(store.active) &&
   (!store.licenseExpiresOn || date <= store.licenseExpiresOn);
+
+/** A store with no hours, radius or menu yet is listed for information only. */
+export const takesReservations = store =>
+  Boolean(store.hours && store.deliveryRadiusKm && store.menuRefreshedAt);

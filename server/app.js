@@ -2,10 +2,10 @@ import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { PUBLIC, useAccessControl } from './platform/access.js';
-import { sendError, useHttpConventions } from './platform/http.js';
+import { PUBLIC, controlAccess } from './platform/access.js';
+import { sendError, applyHttpConventions } from './platform/http.js';
 import { socketOptions } from './platform/phoenix.js';
 import { webApp } from './platform/webApp.js';
 import { ROUTES } from './routes.js';
@@ -32,7 +32,7 @@ function describeRoute(document) {
 }
 
 async function api(app, context) {
-  useAccessControl(app, context.sessions);
+  controlAccess(app, context.sessions);
   await app.register(multipart);
   ROUTES.forEach(addRoutes => addRoutes(app, context));
   app.get(
@@ -47,14 +47,14 @@ export async function buildApp(context, extend = () => {}) {
   const app = Fastify({
     loggerInstance: context.log,
     childLoggerFactory: logger => logger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     exposeHeadRoutes: false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 120_000,
     trustProxy: context.settings.trustProxy,
     frameworkErrors: sendError,
   });
-  useHttpConventions(app);
+  applyHttpConventions(app);
   extend(app);
   await app.register(swagger, { openapi, transform: describeRoute });
   await app.register(websocket, {

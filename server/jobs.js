@@ -1,11 +1,17 @@
 import { forgetExpiredSessions } from './modules/accounts/sessions.js';
 import { purgeImages } from './modules/verification/index.js';
+import { forgetOldOtherPurchases } from './modules/reservations/index.js';
 import { HOUR } from './platform/clock.js';
 import { forgetOldAttempts } from './platform/rateLimit.js';
 import { refreshFeeds } from './workflows/feeds/refreshFeeds.js';
 import { sendExpiryReminders } from './workflows/verifying/reminders.js';
+import { finishErasures } from './workflows/erasure/erasing.js';
+import { expireOverdue } from './workflows/reserving/cancelling.js';
 
 export const JOBS = [
+  { name: 'expire reservations', everyMs: 10_000, run: expireOverdue },
+  { name: 'finish erasures', everyMs: 2000, run: finishErasures },
+  { name: 'forget old purchases', everyMs: HOUR, run: forgetOldOtherPurchases },
   { name: 'forget old attempts', everyMs: HOUR, run: forgetOldAttempts },
   {
     name: 'forget expired sessions',

@@ -1,9 +1,19 @@
 import { accountRoutes } from './modules/accounts/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { placeRoutes } from './modules/places/routes.js';
-import { liveRoutes } from './workflows/live/routes.js';
-import { statusRoutes } from './workflows/status/routes.js';
+import { allotmentRoutes } from './workflows/allotment/routes.js';
+import { productRoutes } from './workflows/browsing/productRoutes.js';
+import { dispatchRoutes } from './workflows/dispatch/routes.js';
+import { erasureRoutes } from './workflows/erasure/routes.js';
 import { feedRoutes } from './workflows/feeds/routes.js';
+import { handoverRoutes } from './workflows/handover/routes.js';
+import { storeRoutes } from './workflows/browsing/stores.js';
+import { liveRoutes } from './workflows/live/routes.js';
+import { orderRoutes } from './workflows/orders/routes.js';
+import { ratingRoutes } from './workflows/rating/routes.js';
+import { reorderingRoutes } from './workflows/reordering/routes.js';
+import { reservingRoutes } from './workflows/reserving/routes.js';
+import { statusRoutes } from './workflows/status/routes.js';
 import { cardRoutes } from './workflows/verifying/cardRoutes.js';
 import { idRoutes } from './workflows/verifying/idRoutes.js';
 
@@ -12,8 +22,18 @@ export const ROUTES = [
   accountRoutes,
   notificationRoutes,
   placeRoutes,
+  storeRoutes,
   liveRoutes,
   feedRoutes,
   idRoutes,
   cardRoutes,
+  productRoutes,
+  reservingRoutes,
+  orderRoutes,
+  dispatchRoutes,
+  handoverRoutes,
+  reorderingRoutes,
+  allotmentRoutes,
+  ratingRoutes,
+  erasureRoutes,
 ];

@@ -26,7 +26,7 @@ function admit(request, roles, session) {
  * Every route states `config.access`: PUBLIC, or the roles that may call it.
  * Handlers then find the caller at `request.user`, as `{id, role, tokenHash}`.
  */
-export function useAccessControl(app, sessions) {
+export function controlAccess(app, sessions) {
   app.decorateRequest('user', null);
   app.addHook('onRoute', route => {
     const roles = route.config?.access;

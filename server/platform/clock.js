@@ -16,6 +16,10 @@ export function createClock(zone, now = () => Date.now()) {
     max: 5000,
     memoMethod: quarter => local(quarter * QUARTER).toISODate(),
   });
+  const hours = new LRUCache({
+    max: 5000,
+    memoMethod: quarter => local(quarter * QUARTER).hour,
+  });
   const labels = new LRUCache({
     max: 5000,
     memoMethod: minute => local(minute * MINUTE).toFormat('MMM d, h:mm a'),
@@ -31,6 +35,6 @@ export function createClock(zone, now = () => Date.now()) {
     today: () => dateOf(now()),
     startOf: date => midnights.memo(date),
     labelOf: ms => labels.memo(Math.floor(ms / MINUTE)),
-    hourOf: ms => local(ms).hour,
+    hourOf: ms => hours.memo(Math.floor(ms / QUARTER)),
   };
 }

@@ -82,7 +82,7 @@ function logRequest(request, reply, done) {
   done();
 }
 
-export function useHttpConventions(app) {
+export function applyHttpConventions(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser(
     'application/json',

@@ -4,7 +4,7 @@ import { z } from 'zod';
 const TOKEN_PREFIX = 'base64url.bearer.phx.';
 const MAX_TOPICS = 100;
 const MAX_FRAMES_PER_BEAT = 1000;
-const MAX_UNSENT_BYTES = 1 << 20;
+const MAX_UNSENT_BYTES = 1024 * 1024;
 // Clients send a heartbeat every 30 seconds.
 const BEAT_MS = 75_000;
 const POLICY_VIOLATION = 1008;

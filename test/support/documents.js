@@ -1,33 +1,9 @@
 // Sends IDs and cards through the API, as the app does.
 
-import sharp from 'sharp';
-import { addStaff } from '../../server/modules/accounts/index.js';
+import { formOf, plainPhoto } from './forms.js';
 import { idBack } from './idImages.js';
 import { startServer } from './server.js';
-
-export const ID_EXPIRES_ON = '2035-05-04';
-
-/** A small photo with no barcode, for tests that do not look at the picture. */
-export const plainPhoto = (background = 'gray') =>
-  sharp({ create: { width: 64, height: 48, channels: 3, background } })
-    .jpeg()
-    .toBuffer();
-
-export function formOf(parts) {
-  const form = new FormData();
-  for (const [name, value] of Object.entries(parts)) {
-    if (Buffer.isBuffer(value)) {
-      form.append(
-        name,
-        new Blob([value], { type: 'image/jpeg' }),
-        `${name}.jpg`,
-      );
-    } else if (value !== undefined) {
-      form.append(name, value);
-    }
-  }
-  return form;
-}
+import { ID_EXPIRES_ON } from './world.js';
 
 /** `license` is the person on the barcode. Without one the back is unreadable. */
 export async function sendId(client, { license, ...parts } = {}) {
@@ -99,17 +75,9 @@ export async function newCustomer(server, details) {
   };
 }
 
-export async function newReviewer(server, name) {
-  const { context } = server;
-  const email = `reviewer${++signUps}@example.com`;
-  const user = await addStaff(context, {
-    role: 'reviewer',
-    email,
-    name,
-    password: 'a long password',
-  });
-  const token = await context.sessions.start(context.db, user);
-  return { ...deskOf(server.as(token)), id: user.id, legalName: name };
+export async function newReviewer(server, legalName) {
+  const reviewer = await server.world.addReviewer({ legalName });
+  return { ...deskOf(server.as(reviewer)), id: reviewer.id, legalName };
 }
 
 /** A server with one reviewer, `desk`, and one new customer, `sam`. */

@@ -83,6 +83,8 @@ export function presentProduct(row, store, profile) {
 export const findProducts = (db, ids) =>
   db.selectFrom('products').selectAll().where('id', 'in', ids).execute();
 
+export const findProduct = async (db, id) => (await findProducts(db, [id]))[0];
+
 export const productsChangedSince = (db, storeId, version) =>
   db
     .selectFrom('products')

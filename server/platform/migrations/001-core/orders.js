@@ -5,6 +5,7 @@ export const orderTables = {
       userId: 'text?',
       dispensaryId: 'text',
       addressId: 'text?',
+      addressUnchecked: 'int',
       driverId: 'text?',
       code: 'text',
       status: 'text',
@@ -28,6 +29,7 @@ export const orderTables = {
       // The customer's revision when the order closed, which keeps history pages stable.
       closedRevision: 'int',
       soldAt: 'int?',
+      movedAt: 'int',
       createdAt: 'int',
     },
     key: ['id'],
@@ -38,6 +40,7 @@ export const orderTables = {
       ['goods', 'slotStart'],
       ['driverId', 'slotStart'],
       ['slotStart', 'id'],
+      ['soldAt'],
     ],
   },
   slotBookings: {

@@ -1,0 +1,38 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { addImportAddressesCommand } from './importAddresses.js';
+import { addExportStoresCommand } from './exportStores.js';
+import { addImportStoresCommand } from './importStores.js';
+import { addImportMenuCommand } from './importMenu.js';
+import { addServeCommands } from './serve.js';
+import { addStaffCommands } from './staff.js';
+import { addStoreKeyCommands } from './storeKeys.js';
+
+// What this process writes holds personal data, so only its owner may read it.
+process.umask(0o077);
+
+const program = new Command('dispensary-delivery').description(
+  'The server and its tools. Settings are environment variables: see docs/operating.md.',
+);
+
+addServeCommands(program);
+addStaffCommands(program);
+addStoreKeyCommands(program);
+
+const importing = program
+  .command('import')
+  .description('Read stores, a menu or addresses from a file');
+const exporting = program.command('export').description('Write data as CSV');
+
+addImportAddressesCommand(importing);
+addImportStoresCommand(importing);
+addExportStoresCommand(exporting);
+addImportMenuCommand(importing);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A refused connection arrives with a code and no message.
+  console.error(`error: ${(error.message || error.code).split('\n')[0]}`);
+  process.exit(1);
+}

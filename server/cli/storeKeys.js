@@ -1,0 +1,43 @@
+import { findStoreByLicense } from '../modules/dispensaries/index.js';
+import { audit } from '../platform/audit.js';
+import { transact } from '../platform/database.js';
+import { withContext } from './withContext.js';
+
+/** Ends the store's present key, then does `work`. */
+const replacingKey = (action, work) =>
+  withContext(async (context, licenseNumber) => {
+    const store = await findStoreByLicense(context.db, licenseNumber);
+    if (!store) {
+      throw new Error(`No store has the license number ${licenseNumber}.`);
+    }
+    const answer = await transact(context.db, async trx => {
+      const ended = await context.sessions.end(trx, { ownerId: store.id });
+      await audit(trx, context, { action, subjectId: store.id });
+      return work(trx, context, store, ended);
+    });
+    console.log(answer);
+  });
+
+export function addStoreKeyCommands(program) {
+  const keys = program
+    .command('store-key')
+    .description(
+      'Manage the key with which a store fetches and accepts its orders',
+    );
+  keys
+    .command('issue <licenseNumber>')
+    .description('Print a new key, once. Any earlier key stops working')
+    .action(
+      replacingKey('store_key_issued', (trx, { sessions }, { id }) =>
+        sessions.start(trx, { id, role: 'store' }),
+      ),
+    );
+  keys
+    .command('revoke <licenseNumber>')
+    .description('Stop the key from working')
+    .action(
+      replacingKey('store_key_revoked', (_trx, _context, { name }, ended) =>
+        ended ? `Revoked the key of ${name}.` : `${name} had no key.`,
+      ),
+    );
+}

@@ -1,0 +1,25 @@
+// What a driver's phone sent from a door. A report with a `conflict` waits for a reviewer.
+const reports = db => db.selectFrom('doorReports').selectAll();
+
+export const findDoorReport = (db, id) =>
+  reports(db).where('id', '=', id).executeTakeFirst();
+
+export const insertDoorReport = (trx, report) =>
+  trx.insertInto('doorReports').values(report).execute();
+
+export const unresolvedDoorReports = db =>
+  reports(db).where('resolvedAt', 'is', null).orderBy('happenedAt').execute();
+
+export const markReportResolved = (trx, id, resolvedAt) =>
+  trx
+    .updateTable('doorReports')
+    .set({ resolvedAt })
+    .where('id', '=', id)
+    .execute();
+
+export const eraseReportText = (trx, reservationId) =>
+  trx
+    .updateTable('doorReports')
+    .set({ reason: null })
+    .where('reservationId', '=', reservationId)
+    .execute();

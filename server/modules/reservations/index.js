@@ -1,0 +1,6 @@
+export * from './doorReports.js';
+export * from './history.js';
+export * from './orders.js';
+export * from './purchases.js';
+export * from './slotBookings.js';
+export * from './usage.js';

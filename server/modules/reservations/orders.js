@@ -1,0 +1,128 @@
+// An "order" is a reservation's row with its receipt and timeline parsed.
+import { OPEN_STATUSES } from '../../../rules/statusMoves.js';
+
+/** The `closedRevision` of an order that has not closed. */
+export const STILL_OPEN = Number.MAX_SAFE_INTEGER;
+
+/** Goods that are set aside in the store or in a driver's car. */
+export const UNSETTLED = ['held', 'out'];
+
+export const toOrder = row =>
+  row && {
+    ...row,
+    receipt: JSON.parse(row.receipt),
+    timeline: JSON.parse(row.timeline),
+  };
+
+const toColumns = ({ receipt, timeline, ...plain }) => ({
+  ...plain,
+  receipt: JSON.stringify(receipt),
+  timeline: JSON.stringify(timeline),
+});
+
+export const selectOrders = db => db.selectFrom('reservations').selectAll();
+
+export const readOrders = async query => (await query.execute()).map(toOrder);
+
+export const findOrder = async (db, id) =>
+  toOrder(await selectOrders(db).where('id', '=', id).executeTakeFirst());
+
+export const findOrderByKey = async (db, userId, key) =>
+  toOrder(
+    await selectOrders(db)
+      .where('userId', '=', userId)
+      .where('idempotencyKey', '=', key)
+      .executeTakeFirst(),
+  );
+
+export const insertOrder = (trx, order) =>
+  trx.insertInto('reservations').values(toColumns(order)).execute();
+
+/** Gives the order as it now stands. */
+export async function updateOrder(trx, order, changes) {
+  await trx
+    .updateTable('reservations')
+    .set(toColumns(changes))
+    .where('id', '=', order.id)
+    .execute();
+  return { ...order, ...changes };
+}
+
+export const markOrdersAddressChecked = (trx, { userId, addressId }) =>
+  trx
+    .updateTable('reservations')
+    .set({ addressUnchecked: 0 })
+    .where('userId', '=', userId)
+    .where('addressId', '=', addressId)
+    .execute();
+
+export const ordersOf = (db, userId) =>
+  readOrders(selectOrders(db).where('userId', '=', userId));
+
+/** In the order in which their stores are locked. */
+export const openOrdersOf = (db, userId) =>
+  readOrders(
+    selectOrders(db)
+      .where('userId', '=', userId)
+      .where('closedRevision', '=', STILL_OPEN)
+      .orderBy('dispensaryId'),
+  );
+
+export const ordersWithIds = async (db, ids) =>
+  ids.length > 0 ? readOrders(selectOrders(db).where('id', 'in', ids)) : [];
+
+/** Every order that still needs someone, without its receipt. */
+export const unsettledSummaries = db =>
+  db
+    .selectFrom('reservations')
+    .select([
+      'id',
+      'status',
+      'goods',
+      'slotStart',
+      'dispensaryId',
+      'addressUnchecked',
+      'driverId',
+      'movedAt',
+    ])
+    .where('goods', 'in', UNSETTLED)
+    .execute();
+
+export const overdueOrderIds = (db, slotsBefore) =>
+  db
+    .selectFrom('reservations')
+    .select('id')
+    .where('goods', 'in', UNSETTLED)
+    .where('slotStart', '<=', slotsBefore)
+    .where(
+      'status',
+      'in',
+      OPEN_STATUSES.filter(status => status !== 'arrived'),
+    )
+    .execute();
+
+export const openOrdersOfStore = (db, storeId, { status, after, limit }) =>
+  readOrders(
+    selectOrders(db)
+      .where('goods', '=', 'held')
+      .where('dispensaryId', '=', storeId)
+      .where('status', '=', status)
+      .$if(Boolean(after), query =>
+        query.where(eb =>
+          eb(eb.refTuple('slotStart', 'id'), '>', eb.tuple(...after)),
+        ),
+      )
+      .orderBy('slotStart')
+      .orderBy('id')
+      .limit(limit),
+  );
+
+/** All of a driver's unsettled jobs, and those settled since `slotsFrom`. */
+export async function jobsOf(db, driverId, slotsFrom) {
+  const own = selectOrders(db).where('driverId', '=', driverId);
+  const recent = await readOrders(own.where('slotStart', '>=', slotsFrom));
+  const older = await readOrders(
+    own.where('goods', 'in', UNSETTLED).where('slotStart', '<', slotsFrom),
+  );
+  return [...older, ...recent];
+}

@@ -1,0 +1,98 @@
+// What counts toward a customer's limits: their orders, and purchases made elsewhere.
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { earliestCountedDate } from '../../../rules/limits.js';
+import { STILL_OPEN } from './orders.js';
+
+const countedOrders = (db, { clock, profile }, userId) =>
+  db
+    .selectFrom('reservations')
+    .where('userId', '=', userId)
+    .where(
+      'slotStart',
+      '>=',
+      clock.startOf(earliestCountedDate(clock.today(), profile)),
+    )
+    .where('goods', '!=', 'released');
+
+const countedOthers = (db, { clock, profile }, userId) =>
+  db
+    .selectFrom('otherPurchases')
+    .where('userId', '=', userId)
+    .where('date', '>=', earliestCountedDate(clock.today(), profile));
+
+/** One query: `[{program, date, flowerMg, open}]`, summed by day. `open` counts open orders. */
+export const usageByDay = (db, context, userId, exceptOrderId = '') =>
+  countedOrders(db, context, userId)
+    .where('id', '!=', exceptOrderId)
+    .select([
+      'program',
+      'slotDate as date',
+      sql`sum("flowerMg")`.as('flowerMg'),
+      sql`count(case when "closedRevision" = ${sql.lit(STILL_OPEN)} then 1 end)`.as(
+        'open',
+      ),
+    ])
+    .groupBy(['program', 'slotDate'])
+    .unionAll(
+      countedOthers(db, context, userId).select([
+        'program',
+        'date',
+        'flowerMg',
+        sql`0`.as('open'),
+      ]),
+    )
+    .execute();
+
+/** Each counted purchase, oldest first. `source` is order, noted or earlier_account. */
+export async function usageEntries(db, context, userId) {
+  const orders = await countedOrders(db, context, userId)
+    .select([
+      'id',
+      'code',
+      'dispensaryId',
+      'goods',
+      'program',
+      'slotDate as date',
+      'flowerMg',
+    ])
+    .execute();
+  const others = await countedOthers(db, context, userId)
+    .select(['id', 'source', 'note', 'program', 'date', 'flowerMg'])
+    .execute();
+  return [
+    ...orders.map(order => ({ ...order, source: 'order' })),
+    ...others,
+  ].sort((a, b) => a.date.localeCompare(b.date));
+}
+
+export async function addOtherPurchase(trx, purchase) {
+  const row = { id: randomUUID(), ...purchase };
+  await trx.insertInto('otherPurchases').values(row).execute();
+  return row;
+}
+
+export const deleteNotedPurchase = (db, userId, id) =>
+  db
+    .deleteFrom('otherPurchases')
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .where('source', '=', 'noted')
+    .returning('id')
+    .executeTakeFirst();
+
+export const eraseOtherPurchases = (trx, userId) =>
+  trx.deleteFrom('otherPurchases').where('userId', '=', userId).execute();
+
+export const claimCarriedPurchases = (trx, userId, licenseHash) =>
+  trx
+    .updateTable('otherPurchases')
+    .set({ userId, licenseHash: null })
+    .where('licenseHash', '=', licenseHash)
+    .execute();
+
+export const forgetOldOtherPurchases = ({ db, clock, profile }) =>
+  db
+    .deleteFrom('otherPurchases')
+    .where('date', '<', earliestCountedDate(clock.today(), profile))
+    .execute();

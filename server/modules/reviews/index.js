@@ -1,0 +1,49 @@
+// A review belongs to a product key, so it follows the product across batches and stores.
+import { randomUUID } from 'node:crypto';
+
+const reviewsOf = (db, productKey) =>
+  db.selectFrom('reviews').where('productKey', '=', productKey);
+
+export const findOwnReview = (db, userId, productKey) =>
+  reviewsOf(db, productKey)
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+
+/** Newest first, after the position `[createdAt, id]`. */
+export const listReviews = (db, productKey, before, limit) =>
+  reviewsOf(db, productKey)
+    .selectAll()
+    .$if(Boolean(before), query =>
+      query.where(eb =>
+        eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...before)),
+      ),
+    )
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit)
+    .execute();
+
+export const ratingOf = (db, productKey) =>
+  reviewsOf(db, productKey)
+    .select(({ fn }) => [
+      fn.countAll().as('count'),
+      fn.avg('rating').as('average'),
+    ])
+    .executeTakeFirst();
+
+/** A second review of the same product replaces the first. */
+export const saveReview = (trx, review) =>
+  trx
+    .insertInto('reviews')
+    .values({ id: randomUUID(), ...review })
+    .onConflict(conflict =>
+      conflict
+        .columns(['userId', 'productKey'])
+        .doUpdateSet({ rating: review.rating, text: review.text }),
+    )
+    .returningAll()
+    .executeTakeFirst();
+
+export const eraseReviews = (trx, userId) =>
+  trx.deleteFrom('reviews').where('userId', '=', userId).execute();

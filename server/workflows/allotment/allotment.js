@@ -1,0 +1,134 @@
+import { addDays } from '../../../rules/calendar.js';
+import {
+  earliestCountedDate,
+  fullestWindow,
+  gramsOf,
+  limitMgOf,
+  milligramsOf,
+  totalMg,
+  usedMgOn,
+} from '../../../rules/limits.js';
+import { MAX_LEAD_MS, slotAt } from '../../../rules/slots.js';
+import { standingOn } from '../../../rules/standing.js';
+import { lockCaller } from '../../modules/accounts/index.js';
+import {
+  addOtherPurchase,
+  UNSETTLED,
+  usageEntries,
+} from '../../modules/reservations/index.js';
+import { reviewedCards } from '../../modules/verification/index.js';
+import { DAY } from '../../platform/clock.js';
+import { transact } from '../../platform/database.js';
+import { Refusal } from '../../platform/refusal.js';
+
+const BOOKABLE_DAYS = MAX_LEAD_MS / DAY + 1;
+const MAX_NOTED = 200;
+
+const datesFrom = (first, count) =>
+  Array.from({ length: count }, (_, n) => addDays(first, n));
+
+const isReserved = entry => UNSETTLED.includes(entry.goods);
+
+export const presentEntry = (entry, stores = []) => ({
+  id: entry.id,
+  source: entry.source,
+  date: entry.date,
+  flowerEquivG: gramsOf(entry.flowerMg),
+  isReserved: isReserved(entry),
+  code: entry.code ?? null,
+  storeName:
+    stores.find(store => store.id === entry.dispensaryId)?.name ?? null,
+  note: entry.note ?? null,
+});
+
+function figuresOn(entries, standing, date, profile) {
+  const counted = fullestWindow(entries, standing.program, date, profile);
+  const limitMg = limitMgOf(standing, profile);
+  return {
+    limitG: gramsOf(limitMg),
+    usedG: gramsOf(totalMg(counted.filter(entry => !isReserved(entry)))),
+    reservedG: gramsOf(totalMg(counted.filter(isReserved))),
+    remainingG: gramsOf(Math.max(0, limitMg - totalMg(counted))),
+  };
+}
+
+/** The days on which more can be bought than on any day before, and how much more. */
+function freeingUp(entries, standing, today, profile) {
+  const roomOn = date =>
+    Math.max(
+      0,
+      limitMgOf(standing, profile) -
+        usedMgOn(entries, 'medical', date, profile),
+    );
+  let best = roomOn(today);
+  return datesFrom(
+    today,
+    profile.limits.medicalWindowDays + BOOKABLE_DAYS,
+  ).flatMap(date => {
+    const gained = roomOn(date) - best;
+    best += Math.max(gained, 0);
+    return gained > 0 ? [{ date, flowerEquivG: gramsOf(gained) }] : [];
+  });
+}
+
+export async function readAllotment(context, userId) {
+  const { db, clock, profile } = context;
+  const today = clock.today();
+  const entries = await usageEntries(db, context, userId);
+  const standing = standingOn(await reviewedCards(db, userId), today);
+  const stores = await context.catalog.stores();
+  const listed = isWanted =>
+    entries.filter(isWanted).map(entry => presentEntry(entry, stores));
+  return {
+    program: standing.program,
+    programReason: standing.reason,
+    adultUseDays: datesFrom(today, BOOKABLE_DAYS).map(date => ({
+      date,
+      dayLabel: slotAt(profile.timeZone, clock.startOf(date)).dayLabel,
+      ...figuresOn(entries, { program: 'adultUse' }, date, profile),
+      entries: listed(
+        entry => entry.program === 'adultUse' && entry.date === date,
+      ),
+    })),
+    medical: standing.card
+      ? {
+          windowDays: profile.limits.medicalWindowDays,
+          ...figuresOn(entries, standing, today, profile),
+          freesUp: freeingUp(entries, standing, today, profile),
+          entries: listed(entry => entry.program === 'medical'),
+        }
+      : null,
+  };
+}
+
+export const notePurchase = (context, userId, { date, flowerEquivG, note }) =>
+  transact(context.db, async trx => {
+    const today = context.clock.today();
+    await lockCaller(trx, userId);
+    if (!standingOn(await reviewedCards(trx, userId), today).card) {
+      throw new Refusal(
+        422,
+        'medical_only',
+        'Only patients with an approved card can note other purchases.',
+      );
+    }
+    if (date > today || date < earliestCountedDate(today, context.profile)) {
+      const message = `Choose a day within the last ${context.profile.limits.medicalWindowDays}.`;
+      throw new Refusal(422, 'invalid', message, { fields: { date: message } });
+    }
+    if ((await usageEntries(trx, context, userId)).length >= MAX_NOTED) {
+      throw new Refusal(
+        422,
+        'too_many_notes',
+        `At most ${MAX_NOTED} purchases can count at once. Combine some.`,
+      );
+    }
+    return addOtherPurchase(trx, {
+      userId,
+      source: 'noted',
+      program: 'medical',
+      date,
+      flowerMg: milligramsOf(flowerEquivG),
+      note,
+    });
+  });

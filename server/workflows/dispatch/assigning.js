@@ -1,0 +1,57 @@
+import { isOpen } from '../../../rules/statusMoves.js';
+import { findUser, listStaff } from '../../modules/accounts/index.js';
+import {
+  unsettledSummaries,
+  updateOrder,
+} from '../../modules/reservations/index.js';
+import { Refusal } from '../../platform/refusal.js';
+import { tellCustomer, tellDriver } from '../orders/announcing.js';
+import { withEvent, withOrder, wrongStatus } from '../orders/moving.js';
+
+const isWorkingDriver = user => user?.role === 'driver' && !user.disabledAt;
+
+export async function listDrivers({ db }) {
+  const open = (await unsettledSummaries(db)).filter(order =>
+    isOpen(order.status),
+  );
+  return (await listStaff(db))
+    .filter(isWorkingDriver)
+    .map(({ id, legalName }) => ({
+      id,
+      legalName,
+      openJobs: open.filter(order => order.driverId === id).length,
+    }));
+}
+
+export const assignDriver = (context, actor, id, driverId) =>
+  withOrder(context, id, async (trx, order, customer) => {
+    const driver = await findUser(trx, driverId);
+    if (!isWorkingDriver(driver)) {
+      throw new Refusal(422, 'unknown_driver', 'That is not an active driver.');
+    }
+    if (!isOpen(order.status)) {
+      throw wrongStatus(order);
+    }
+    if (order.driverId === driverId) {
+      return order;
+    }
+    const [driverFirstName] = driver.legalName.split(' ');
+    const assigned = await updateOrder(trx, order, {
+      driverId,
+      timeline: withEvent(order, actor, context.clock.now(), {
+        event: 'assigned',
+        driverId,
+        driverFirstName,
+      }),
+    });
+    await tellDriver(trx, context, order, [
+      'Job reassigned',
+      'has gone to another driver.',
+    ]);
+    await tellDriver(trx, context, assigned, ['New job', 'is yours.']);
+    await tellCustomer(trx, context, assigned, customer, [
+      'Driver assigned',
+      `will be brought by ${driverFirstName}.`,
+    ]);
+    return assigned;
+  });

@@ -1,0 +1,99 @@
+// The reviewer's one list: late and flagged orders first, then by slot.
+import { z } from 'zod';
+import { findUsers } from '../../modules/accounts/index.js';
+import {
+  findOrder,
+  ordersWithIds,
+  unsettledSummaries,
+} from '../../modules/reservations/index.js';
+import { isoOf } from '../../platform/clock.js';
+import { pageOf, PAGE_SIZE, readCursor } from '../../platform/paging.js';
+import { found } from '../../platform/refusal.js';
+import { presentOrdersTo } from '../orders/presenting.js';
+import { readFlags } from './flags.js';
+
+const rankSchema = z.tuple([z.int(), z.int(), z.string()]);
+const byRank = (a, b) =>
+  a[0] - b[0] || a[1] - b[1] || Number(a[2] > b[2]) - Number(a[2] < b[2]);
+
+async function presentRows(context, reviewer, orders, { flagsOf, reports }) {
+  const drivers = await findUsers(
+    context.db,
+    [...orders, ...reports].map(each => each.driverId),
+  );
+  const nameOf = id => drivers.get(id)?.legalName ?? null;
+  const shown = await presentOrdersTo(context, reviewer, orders);
+  return orders.map((order, at) => ({
+    ...shown[at],
+    flags: flagsOf(order),
+    driverName: nameOf(order.driverId),
+    reports: reports
+      .filter(report => report.reservationId === order.id)
+      .map(
+        ({
+          id,
+          status,
+          conflict,
+          collectedCents,
+          payMethod,
+          reason,
+          idPassed,
+          driverId,
+          happenedAt,
+        }) => ({
+          id,
+          status,
+          conflict,
+          collectedCents,
+          payMethod,
+          reason,
+          idPassed: Boolean(idPassed),
+          driverName: nameOf(driverId),
+          happenedAt: isoOf(happenedAt),
+          label: context.clock.labelOf(happenedAt),
+        }),
+      ),
+  }));
+}
+
+export async function readBoard(context, reviewer, cursor) {
+  const { db } = context;
+  const unsettled = await unsettledSummaries(db);
+  const flags = await readFlags(db, context, await context.catalog.stores());
+  const disputed = await ordersWithIds(
+    db,
+    flags.reports.map(report => report.reservationId),
+  );
+  const all = new Map(
+    [...unsettled, ...disputed].map(order => [order.id, order]),
+  );
+  const after = readCursor(cursor, rankSchema);
+  const ranks = Array.from(all.values(), order => [
+    flags.flagsOf(order).length ? 0 : 1,
+    order.slotStart,
+    order.id,
+  ])
+    .filter(rank => !after || byRank(rank, after) > 0)
+    .sort(byRank);
+  const page = pageOf(ranks.slice(0, PAGE_SIZE + 1), rank => rank);
+  const ids = page.items.map(rank => rank[2]);
+  const orders = (await ordersWithIds(db, ids)).sort(
+    (a, b) => ids.indexOf(a.id) - ids.indexOf(b.id),
+  );
+  return {
+    items: await presentRows(context, reviewer, orders, flags),
+    next: page.next,
+    total: all.size,
+  };
+}
+
+export async function readBoardRow(context, reviewer, id) {
+  const order = found(await findOrder(context.db, id), 'reservation');
+  const flags = await readFlags(
+    context.db,
+    context,
+    await context.catalog.stores(),
+    [id],
+  );
+  return (await presentRows(context, reviewer, [order], flags))[0];
+}

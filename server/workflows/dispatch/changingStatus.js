@@ -1,0 +1,86 @@
+import { isLicensedOn } from '../../../rules/licensing.js';
+import { standingOn } from '../../../rules/standing.js';
+import { findStore } from '../../modules/dispensaries/index.js';
+import { markAddressChecked } from '../../modules/places/index.js';
+import { markOrdersAddressChecked } from '../../modules/reservations/index.js';
+import { reviewedCards } from '../../modules/verification/index.js';
+import { Refusal } from '../../platform/refusal.js';
+import { decideSale } from '../handover/deciding.js';
+import { moveOrder, requireMove, withOrder } from '../orders/moving.js';
+import { visibleTo } from '../orders/presenting.js';
+import { refusalOf } from '../reserving/problems.js';
+
+async function accept({ trx, order }, { addressChecked }) {
+  if (!order.addressUnchecked) {
+    return;
+  }
+  if (!addressChecked) {
+    throw new Refusal(
+      422,
+      'address_unchecked',
+      'Check this unlisted address before accepting the order.',
+    );
+  }
+  await markAddressChecked(trx, order.addressId);
+  await markOrdersAddressChecked(trx, order);
+}
+
+/** Goods leave the store only for someone who could still reserve them. */
+async function pickUp({ trx, context, order, customer }) {
+  const date = [order.slotDate, context.clock.today()].sort().at(-1);
+  const failing = {
+    id_required: customer.verifyStatus !== 'approved',
+    id_expired: customer.idExpiresOn < date,
+    medical_only:
+      order.program === 'medical' &&
+      !standingOn(await reviewedCards(trx, customer.id), date).card,
+    store_unavailable: !isLicensedOn(
+      await findStore(trx, order.dispensaryId),
+      date,
+    ),
+  };
+  const problems = Object.keys(failing)
+    .filter(code => failing[code])
+    .map(code => ({ code }));
+  if (problems.length > 0) {
+    throw refusalOf(problems);
+  }
+}
+
+function cancel({ actor }, { reason }) {
+  if (!reason && actor.role !== 'customer') {
+    throw new Refusal(422, 'invalid', 'Give the customer a reason.', {
+      fields: { reason: 'Give a reason.' },
+    });
+  }
+  return { reason };
+}
+
+// What must hold for a move beyond its status and role. A check may also change the move.
+const CHECKS = {
+  confirmed: accept,
+  picked_up: pickUp,
+  cancelled: cancel,
+  refused: (_step, { reason }) => ({ reason }),
+  completed: (step, sale) => decideSale(step, sale, step.context.clock.now()),
+};
+
+/** `request` is `{status, ...}`, from a customer, a driver, a reviewer or a store. */
+export async function applyStatus(step, request) {
+  const { trx, context, order, customer, actor } = step;
+  requireMove(order, request.status, actor);
+  const changes = await CHECKS[request.status]?.(step, request);
+  return moveOrder(trx, context, order, customer, {
+    status: request.status,
+    actor,
+    ...changes,
+  });
+}
+
+export const changeStatus = (context, actor, id, request) =>
+  withOrder(context, id, (trx, order, customer) =>
+    applyStatus(
+      { trx, context, order: visibleTo(actor, order), customer, actor },
+      request,
+    ),
+  );

@@ -1,0 +1,72 @@
+// Warnings for the reviewer. They are worked out when read, so they clear themselves.
+import { isLicensedOn } from '../../../rules/licensing.js';
+import { SLOT_MS } from '../../../rules/slots.js';
+import { isOpen } from '../../../rules/statusMoves.js';
+import { listStaff } from '../../modules/accounts/index.js';
+import { isWithinDeliveryHours } from '../../modules/dispensaries/index.js';
+import { shortReservationIds } from '../../modules/menus/holds.js';
+import { unresolvedDoorReports } from '../../modules/reservations/index.js';
+import { MINUTE } from '../../platform/clock.js';
+
+const LEFT_AT_DOOR_MS = 20 * MINUTE;
+
+const CHECKS = {
+  door_conflict: (order, { reports }) =>
+    reports.some(report => report.reservationId === order.id),
+  left_at_door: ({ status, movedAt }, { now }) =>
+    status === 'arrived' && now - movedAt >= LEFT_AT_DOOR_MS,
+  // Late once its slot has begun with the goods still in the store, or ended with no arrival.
+  late: ({ status, goods, slotStart }, { now }) =>
+    isOpen(status) &&
+    status !== 'arrived' &&
+    now > slotStart + (goods === 'held' ? 0 : SLOT_MS),
+  stock_short: ({ id, goods }, { short }) => goods === 'held' && short.has(id),
+  address_unchecked: ({ status, addressUnchecked }) =>
+    isOpen(status) && Boolean(addressUnchecked),
+  store_closed: (order, { isServed }) =>
+    order.goods === 'held' && !isServed(order),
+  driver_disabled: ({ status, driverId }, { disabled }) =>
+    isOpen(status) && disabled.has(driverId),
+  to_return: ({ status, goods }) => !isOpen(status) && goods === 'out',
+};
+
+export const FLAGS = Object.keys(CHECKS);
+
+/** Flags that keep an order from its store until a reviewer has looked. */
+export const REVIEWER_ONLY_FLAGS = [
+  'stock_short',
+  'address_unchecked',
+  'store_closed',
+];
+
+/** Gives `flagsOf(order)` and the unresolved door reports. `stores` are rows; `orderIds` narrows the reading. */
+export async function readFlags(db, context, stores, orderIds) {
+  const storeById = new Map(stores.map(store => [store.id, store]));
+  const served = new Map();
+  function isServed({ dispensaryId, slotStart }) {
+    const key = `${dispensaryId} ${slotStart}`;
+    const store = storeById.get(dispensaryId);
+    if (!served.has(key)) {
+      served.set(
+        key,
+        isLicensedOn(store, context.clock.dateOf(slotStart)) &&
+          isWithinDeliveryHours(context, store, slotStart),
+      );
+    }
+    return served.get(key);
+  }
+  const staff = await listStaff(db);
+  const known = {
+    now: context.clock.now(),
+    isServed,
+    short: await shortReservationIds(db, orderIds),
+    reports: await unresolvedDoorReports(db),
+    disabled: new Set(
+      staff.filter(user => user.disabledAt).map(user => user.id),
+    ),
+  };
+  return {
+    reports: known.reports,
+    flagsOf: order => FLAGS.filter(flag => CHECKS[flag](order, known)),
+  };
+}

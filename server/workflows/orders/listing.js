@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { id } from '../../../rules/schemas/common.js';
+import { isOpen } from '../../../rules/statusMoves.js';
+import { findUser } from '../../modules/accounts/index.js';
+import {
+  jobsOf,
+  openAsOf,
+  pastOrders,
+} from '../../modules/reservations/index.js';
+import { DAY } from '../../platform/clock.js';
+import { pageOf, readCursor, wholeList } from '../../platform/paging.js';
+import { found } from '../../platform/refusal.js';
+
+const HISTORY_PAGE = 20;
+const position = z.object({
+  asOf: z.int().optional(),
+  before: z.tuple([z.int(), id]),
+});
+
+async function pastPage(db, filters, { asOf, before }) {
+  const orders = await pastOrders(db, filters, {
+    asOf,
+    before,
+    limit: HISTORY_PAGE + 1,
+  });
+  return pageOf(
+    orders,
+    last => ({ asOf, before: [last.slotStart, last.id] }),
+    HISTORY_PAGE,
+  );
+}
+
+// The cursor remembers the moment of the first page, so an order that closes meanwhile is not met twice.
+async function customerHistory({ db }, user, { cursor, ...query }) {
+  const filters = { ...query, userId: user.id };
+  if (cursor) {
+    return pastPage(db, filters, readCursor(cursor, position));
+  }
+  const { revision: asOf } = found(await findUser(db, user.id), 'account');
+  const [open, past] = await Promise.all([
+    openAsOf(db, filters, asOf),
+    pastPage(db, filters, { asOf }),
+  ]);
+  return { items: [...open, ...past.items], next: past.next };
+}
+
+// Open jobs come first by slot, so last night's is above today's, and today's above tomorrow's.
+async function driverJobs({ db, clock }, user) {
+  const jobs = await jobsOf(db, user.id, clock.now() - DAY);
+  return wholeList(
+    jobs.sort(
+      (a, b) =>
+        isOpen(b.status) - isOpen(a.status) || a.slotStart - b.slotStart,
+    ),
+  );
+}
+
+const allOrders = ({ db }, _user, { cursor, ...filters }) =>
+  pastPage(db, filters, readCursor(cursor, position) ?? {});
+
+const LIST_FOR_ROLE = {
+  customer: customerHistory,
+  driver: driverJobs,
+  reviewer: allOrders,
+};
+
+export const listOrders = (context, user, query) =>
+  LIST_FOR_ROLE[user.role](context, user, query);

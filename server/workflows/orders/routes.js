@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { id, text } from '../../../rules/schemas/common.js';
+import { STATUSES } from '../../../rules/statusMoves.js';
+import {
+  findOrder,
+  storeIdsOrderedFrom,
+} from '../../modules/reservations/index.js';
+import { ANY_USER } from '../../platform/access.js';
+import { cursorQuery, listOf, wholeList } from '../../platform/paging.js';
+import { listOrders } from './listing.js';
+import { presentOrdersTo, presentOrderTo, visibleTo } from './presenting.js';
+import { actionOnOrder, reservationSchema } from './schemas.js';
+
+const historyQuery = cursorQuery.extend({
+  status: z
+    .string()
+    .transform(list => list.split(','))
+    .pipe(z.array(z.enum(STATUSES)))
+    .optional()
+    .describe('One status, or several with commas.'),
+  dispensaryId: id.optional(),
+  q: text(100)
+    .optional()
+    .describe('The start of a code, or of words in a product’s name or brand.'),
+});
+
+export function orderRoutes(app, context) {
+  app.get(
+    '/reservations',
+    {
+      config: { access: ANY_USER },
+      schema: {
+        summary:
+          'A customer’s own reservations, open ones first; a driver’s jobs; or, for a reviewer, all',
+        querystring: historyQuery,
+        response: { 200: listOf(reservationSchema) },
+      },
+    },
+    async ({ user, query }) => {
+      const { items, next } = await listOrders(context, user, query);
+      return { items: await presentOrdersTo(context, user, items), next };
+    },
+  );
+
+  app.get(
+    '/reservations/:id',
+    actionOnOrder(ANY_USER, 'One reservation'),
+    async ({ user, params }) =>
+      presentOrderTo(
+        context,
+        user,
+        visibleTo(user, await findOrder(context.db, params.id)),
+      ),
+  );
+
+  app.get(
+    '/me/stores',
+    {
+      config: { access: ['customer'] },
+      schema: {
+        summary: 'The stores that the customer has reserved from',
+        response: {
+          200: listOf(z.strictObject({ id: z.string(), name: z.string() })),
+        },
+      },
+    },
+    async ({ user }) => {
+      const ids = await storeIdsOrderedFrom(context.db, user.id);
+      const stores = (await context.catalog.stores()).filter(store =>
+        ids.has(store.id),
+      );
+      return wholeList(
+        stores.map(store => ({ id: store.id, name: store.name })),
+      );
+    },
+  );
+}

@@ -1,0 +1,137 @@
+import { z } from 'zod';
+import { instant } from '../../../rules/schemas/common.js';
+import { STATUSES } from '../../../rules/statusMoves.js';
+import { PAY_METHODS, PROGRAMS } from '../../../rules/vocabulary.js';
+import { productSchema } from '../../modules/menus/products.js';
+import { idParams } from '../../platform/http.js';
+
+const optionalText = z.string().nullable();
+const point = { lat: z.number(), lng: z.number() };
+const happening = {
+  actor: z.enum(['customer', 'driver', 'reviewer', 'store', 'system']),
+  at: instant,
+  label: z.string(),
+};
+
+export const slotSchema = z.strictObject({
+  start: instant,
+  date: z.string(),
+  dayLabel: z.string(),
+  timeLabel: z.string(),
+});
+
+export const taxSchema = z.strictObject({
+  name: z.string(),
+  percent: z.number(),
+  cents: z.int(),
+});
+
+/** The facts about a product that its receipt line keeps. */
+export const KEPT_OF_PRODUCT = [
+  'externalSku',
+  'brand',
+  'category',
+  'form',
+  'strainType',
+  'thcPct',
+  'cbdPct',
+  'thcMg',
+  'cbdMg',
+  'weightG',
+  'packCount',
+  'sizeLabel',
+  'checkLabel',
+  'medicalOnly',
+  'productKey',
+  'variantKey',
+];
+
+export const itemSchema = z.strictObject({
+  id: z.string(),
+  productId: z.string(),
+  nameSnapshot: z.string(),
+  priceCentsSnapshot: z.int(),
+  qty: z.int(),
+  flowerEquivG: z.number().describe('For the whole line.'),
+  ...Object.fromEntries(
+    KEPT_OF_PRODUCT.map(field => [field, productSchema.shape[field]]),
+  ),
+});
+
+export const reservationSchema = z.strictObject({
+  id: z.string(),
+  code: z.string().length(6),
+  status: z.enum(STATUSES),
+  goods: z
+    .enum(['held', 'out', 'sold', 'released'])
+    .describe('"out" on a closed order means they must go back to the store.'),
+  program: z.enum(PROGRAMS),
+  userId: optionalText,
+  dispensaryId: z.string(),
+  addressId: optionalText,
+  driverId: optionalText,
+  driverFirstName: optionalText,
+  slotStart: instant,
+  slot: slotSchema,
+  store: z.strictObject({
+    name: z.string(),
+    address: z.string(),
+    phone: optionalText,
+    licenseNumber: z.string(),
+    ...point,
+  }),
+  address: z
+    .strictObject({
+      label: z.string(),
+      line: z.string(),
+      unit: optionalText,
+      instructions: optionalText,
+      isUnlisted: z.boolean(),
+      ...point,
+    })
+    .nullable(),
+  items: z.array(itemSchema),
+  taxes: z.array(taxSchema),
+  flowerEquivG: z.number(),
+  subtotalCents: z.int(),
+  taxCents: z.int(),
+  totalCents: z.int(),
+  collectedCents: z.int().nullable(),
+  payMethod: z.enum(PAY_METHODS).nullable(),
+  amountReason: optionalText,
+  refuseReason: optionalText,
+  cancelReason: optionalText,
+  timeline: z.array(z.strictObject({ status: z.enum(STATUSES), ...happening })),
+  events: z.array(
+    z.strictObject({
+      event: z.enum(['assigned', 'slot_changed', 'returned', 'sale_recorded']),
+      ...happening,
+    }),
+  ),
+  createdAt: instant,
+  customer: z
+    .strictObject({ legalName: z.string(), phone: optionalText })
+    .nullish()
+    .describe('For reviewers, and for the driver while the job is open.'),
+  door: z
+    .strictObject({
+      dob: z.string(),
+      today: z.string(),
+      tomorrowStartsAt: instant,
+      minimumAge: z.int(),
+      registryNumberEnding: optionalText,
+    })
+    .nullish()
+    .describe('For staff, from en route until the job closes.'),
+});
+
+/** Options for a route that acts on one reservation and answers with it. */
+export const actionOnOrder = (access, summary, body) => ({
+  config: { access },
+  schema: {
+    summary,
+    params: idParams,
+    ...(body && { body }),
+    response: { 200: reservationSchema },
+  },
+});

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { id } from '../../../rules/schemas/common.js';
+import { lockCaller } from '../../modules/accounts/index.js';
+import { findProduct } from '../../modules/menus/products.js';
+import { hasBought } from '../../modules/reservations/index.js';
+import {
+  findOwnReview,
+  listReviews,
+  ratingOf,
+  saveReview,
+} from '../../modules/reviews/index.js';
+import { isoOf } from '../../platform/clock.js';
+import { transact } from '../../platform/database.js';
+import { PAGE_SIZE, pageOf, readCursor } from '../../platform/paging.js';
+import { found, Refusal } from '../../platform/refusal.js';
+
+// No author is named: a review must not show who buys cannabis.
+const present = ({ clock }, row) => ({
+  id: row.id,
+  productId: row.productId,
+  rating: row.rating,
+  text: row.text,
+  date: clock.dateOf(row.createdAt),
+  createdAt: isoOf(row.createdAt),
+});
+
+export async function readReviews(context, userId, productId, cursor) {
+  const { db } = context;
+  const { productKey } = found(await findProduct(db, productId), 'product');
+  const rows = await listReviews(
+    db,
+    productKey,
+    readCursor(cursor, z.tuple([z.int(), id])),
+    PAGE_SIZE + 1,
+  );
+  const { items, next } = pageOf(rows, last => [last.createdAt, last.id]);
+  const own = await findOwnReview(db, userId, productKey);
+  return {
+    items: items.map(row => present(context, row)),
+    next,
+    ...(await ratingOf(db, productKey)),
+    canReview: await hasBought(db, userId, productKey),
+    own: own ? present(context, own) : null,
+  };
+}
+
+export const writeReview = (context, userId, review) =>
+  transact(context.db, async trx => {
+    await lockCaller(trx, userId);
+    const { productKey } = found(
+      await findProduct(trx, review.productId),
+      'product',
+    );
+    if (!(await hasBought(trx, userId, productKey))) {
+      throw new Refusal(
+        422,
+        'not_purchased',
+        'You can review a product once it has been delivered to you.',
+      );
+    }
+    const isNew = !(await findOwnReview(trx, userId, productKey));
+    const row = await saveReview(trx, {
+      ...review,
+      userId,
+      productKey,
+      createdAt: context.clock.now(),
+    });
+    return { isNew, review: present(context, row) };
+  });

@@ -1,0 +1,156 @@
+import { hash, randomInt, randomUUID } from 'node:crypto';
+import { gramsOf } from '../../../rules/limits.js';
+import { flowerMgOfLines, quoteFor } from '../../../rules/quote.js';
+import { lockCaller } from '../../modules/accounts/index.js';
+import { placeHolds } from '../../modules/menus/holds.js';
+import {
+  findOrderByKey,
+  insertOrder,
+  searchTextOf,
+  shiftSlot,
+  STILL_OPEN,
+} from '../../modules/reservations/index.js';
+import { transact } from '../../platform/database.js';
+import { found, Refusal } from '../../platform/refusal.js';
+import { announceStatus } from '../orders/announcing.js';
+import { lockMenu, stockChangeAt } from '../orders/goods.js';
+import { KEPT_OF_PRODUCT } from '../orders/schemas.js';
+import {
+  addressFact,
+  customerFacts,
+  mergeItems,
+  readLines,
+  slotFacts,
+  storeFacts,
+} from './facts.js';
+import { refusalOf, withWaysOut } from './problems.js';
+
+// No 0, O, 1, I or L: a code is read aloud at a door.
+const CODE_LETTERS = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+const newCode = () =>
+  Array.from(
+    { length: 6 },
+    () => CODE_LETTERS[randomInt(CODE_LETTERS.length)],
+  ).join('');
+
+const pick = (record, fields) =>
+  Object.fromEntries(fields.map(field => [field, record[field]]));
+
+const receiptOf = ({ store, address, lines }, taxes) => ({
+  store: pick(store, [
+    'name',
+    'address',
+    'phone',
+    'licenseNumber',
+    'lat',
+    'lng',
+  ]),
+  address: {
+    ...pick(address, ['label', 'line', 'unit', 'instructions', 'lat', 'lng']),
+    isUnlisted: !address.placeId,
+  },
+  items: lines.map(line => ({
+    id: randomUUID(),
+    productId: line.product.id,
+    nameSnapshot: line.product.name,
+    priceCentsSnapshot: line.product.priceCents,
+    qty: line.qty,
+    flowerEquivG: gramsOf(flowerMgOfLines([line])),
+    ...pick(line.product, KEPT_OF_PRODUCT),
+  })),
+  taxes,
+});
+
+export function newOrder(facts, quote, now) {
+  const code = newCode();
+  const receipt = receiptOf(facts, quote.taxes);
+  return {
+    id: randomUUID(),
+    userId: facts.customer.id,
+    dispensaryId: facts.store.id,
+    addressId: facts.address.id,
+    addressUnchecked: facts.address.unchecked,
+    driverId: null,
+    code,
+    status: 'requested',
+    goods: 'held',
+    program: quote.standing.program,
+    slotStart: facts.slot.start,
+    slotDate: facts.date,
+    ...pick(quote, ['flowerMg', 'subtotalCents', 'taxCents']),
+    collectedCents: null,
+    payMethod: null,
+    reason: null,
+    receipt,
+    timeline: [{ status: 'requested', actor: 'customer', at: now }],
+    searchText: searchTextOf(code, receipt.items),
+    closedRevision: STILL_OPEN,
+    movedAt: now,
+    createdAt: now,
+  };
+}
+
+function repeated(order, requestHash) {
+  if (order.requestHash !== requestHash) {
+    throw new Refusal(
+      409,
+      'key_reused',
+      `This checkout already made reservation ${order.code}.`,
+      { reservationId: order.id },
+    );
+  }
+  return order;
+}
+
+export function confirm(context, userId, request, idempotencyKey) {
+  const { dispensaryId, addressId, expectedTotalCents } = request;
+  const items = mergeItems(request.items);
+  const slotStart = Date.parse(request.slotStart);
+  const lineTexts = items.map(item => `${item.productId} ${item.qty}`).sort();
+  const requestHash = hash(
+    'sha256',
+    JSON.stringify([
+      dispensaryId,
+      addressId,
+      slotStart,
+      expectedTotalCents,
+      lineTexts,
+    ]),
+  );
+
+  return transact(context.db, async trx => {
+    const customer = await lockCaller(trx, userId);
+    const earlier =
+      idempotencyKey && (await findOrderByKey(trx, userId, idempotencyKey));
+    if (earlier) {
+      return repeated(earlier, requestHash);
+    }
+    // The customer's facts are read first, so that the busy store's lock is held briefly.
+    const ownFacts = await customerFacts(trx, context, customer);
+    const address = await addressFact(trx, context, userId, addressId);
+    const store = found(await lockMenu(trx, context, dispensaryId), 'store');
+    const facts = {
+      ...ownFacts,
+      ...storeFacts(store),
+      ...(await slotFacts(trx, context, store, slotStart)),
+      address,
+      lines: await readLines(trx, context, store, items),
+      expectedTotalCents,
+    };
+    const quote = quoteFor(facts);
+    if (quote.problems.length > 0) {
+      throw refusalOf(await withWaysOut(trx, context, facts, quote.problems));
+    }
+    const order = {
+      ...newOrder(facts, quote, context.clock.now()),
+      idempotencyKey,
+      requestHash,
+    };
+    await placeHolds(trx, order, items, stockChangeAt(context, store));
+    await shiftSlot(trx, order, 1);
+    await insertOrder(trx, order);
+    await announceStatus(trx, context, order, customer);
+    return order;
+  });
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { instant, requiredText } from '../../../rules/schemas/common.js';
+import {
+  quoteRequestSchema,
+  reservationRequestSchema,
+} from '../../../rules/schemas/reservations.js';
+import { presentOrder } from '../orders/presenting.js';
+import { actionOnOrder, reservationSchema } from '../orders/schemas.js';
+import { confirm } from './confirming.js';
+import { quote } from './quoting.js';
+import { changeSlot } from './rescheduling.js';
+import { quoteSchema } from './schemas.js';
+
+const access = ['customer'];
+
+export function reservingRoutes(app, context) {
+  app.post(
+    '/quotes',
+    {
+      config: { access },
+      schema: {
+        summary: 'Price a cart and list every problem with it',
+        body: quoteRequestSchema,
+        response: { 200: quoteSchema },
+      },
+    },
+    ({ user, body }) => quote(context, user.id, body),
+  );
+
+  app.post(
+    '/reservations',
+    {
+      config: { access },
+      schema: {
+        summary: 'Reserve a delivery and hold its stock',
+        description:
+          'Sending the same Idempotency-Key again gives the same reservation.',
+        headers: z.looseObject({
+          'idempotency-key': requiredText(200, 'Give a key.').optional(),
+        }),
+        body: reservationRequestSchema,
+        response: { 201: reservationSchema },
+      },
+    },
+    async ({ user, body, headers }, reply) => {
+      const order = await confirm(
+        context,
+        user.id,
+        body,
+        headers['idempotency-key'],
+      );
+      return reply.code(201).send(presentOrder(context, order));
+    },
+  );
+
+  app.post(
+    '/reservations/:id/slot',
+    actionOnOrder(
+      access,
+      'Move a reservation to another slot, keeping its stock',
+      z.object({ slotStart: instant }),
+    ),
+    async ({ user, params, body }) =>
+      presentOrder(
+        context,
+        await changeSlot(context, user, params.id, Date.parse(body.slotStart)),
+      ),
+  );
+}

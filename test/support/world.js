@@ -1,0 +1,317 @@
+// Builders for stores, people and orders. All give plain data, and a person carries a `token`.
+import { randomUUID } from 'node:crypto';
+import {
+  hashPassword,
+  insertUser,
+  presentUser,
+  updateUser,
+} from '../../server/modules/accounts/index.js';
+import {
+  findStore,
+  parseStoreRow,
+  saveStores,
+} from '../../server/modules/dispensaries/index.js';
+import { saveAddress } from '../../server/modules/places/index.js';
+import { applyMenu } from '../../server/workflows/feeds/applyMenu.js';
+import { formOf, plainPhoto } from './forms.js';
+import { idPhotos } from './idImages.js';
+import { menuCsv } from './menuFiles.js';
+
+export const PASSWORD = 'a long password';
+export const ID_EXPIRES_ON = '2035-05-04';
+
+/** A bundled address in Manchester, 4 km from the default store. */
+const HOME = { line: '150 Carter Street', city: 'Manchester', zip: '06040' };
+const DAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+const DRIVER_STEPS = ['picked_up', 'en_route', 'arrived', 'completed'];
+
+/** What a menu row holds unless it says otherwise: 3.5 g of flower at $40, 10 in stock. */
+const PLAIN_ROW = {
+  sku: '',
+  name: 'Maple Haze',
+  brand: 'Elm Farms',
+  category: 'Flower',
+  subcategory: '',
+  strain_type: 'Hybrid',
+  size: '3.5g',
+  thc: '22%',
+  cbd: '',
+  effects: 'Calm',
+  price: '40.00',
+  stock: 10,
+  menu_type: 'both',
+};
+
+let passwordHash;
+
+export function createWorld(server) {
+  const { context } = server;
+  let count = 0;
+  let desk;
+
+  async function call(who, method, path, ...rest) {
+    const { status, body } = await server.as(who)[method](path, ...rest);
+    if (status >= 300) {
+      throw new Error(`${path} answered ${status}: ${JSON.stringify(body)}`);
+    }
+    return body;
+  }
+
+  async function addPerson(fields) {
+    passwordHash ??= hashPassword(PASSWORD);
+    const email = `${fields.role}-${randomUUID().slice(0, 8)}@example.com`;
+    const row = await insertUser(context, {
+      email,
+      passwordHash: await passwordHash,
+      ...fields,
+    });
+    return world.signIn({ ...presentUser(row), password: PASSWORD });
+  }
+
+  /** A reviewer of the world's own, signed in afresh because tests move the clock. */
+  async function reviewer() {
+    desk ??= world.addReviewer({ legalName: 'Desk Reviewer' });
+    return world.signIn(await desk);
+  }
+
+  const world = {
+    /** The same person with a new session. */
+    signIn: async person => ({
+      ...person,
+      token: await context.sessions.start(context.db, person),
+    }),
+
+    /**
+     * A hybrid store in Manchester, open all day, with a 20 km radius. `cells` are cells of the
+     * stores file, and `hours` fills every day. With `menu` rows it also has `products`, in their order.
+     */
+    async addStore({ menu, hours = '00:00-24:00', ...cells } = {}) {
+      count += 1;
+      const row = {
+        name: `Store ${count}`,
+        licenseNumber: `TEST-${randomUUID().slice(0, 8)}`,
+        licenseType: 'hybrid',
+        address: '812 Main Street, Manchester, CT 06040',
+        lat: 41.7712,
+        lng: -72.5208,
+        phone: '860-555-0110',
+        deliveryRadiusKm: 20,
+        ...Object.fromEntries(DAYS.map(day => [day, hours])),
+        ...cells,
+      };
+      const store = await world.changeStore(row, row);
+      return menu ? world.setMenu(store, menu) : store;
+    },
+
+    async changeStore({ licenseNumber, name }, cells) {
+      const texts = Object.entries({ name, licenseNumber, ...cells }).map(
+        ([field, value]) => [field, String(value)],
+      );
+      const [{ id }] = await saveStores(context, [
+        parseStoreRow(Object.fromEntries(texts)),
+      ]);
+      return findStore(context.db, id);
+    },
+
+    /** Replaces the menu, as a feed would. A row with no `sku` gets one from its place. */
+    async setMenu(store, menu, options) {
+      const rows = menu.map((row, at) => ({
+        ...PLAIN_ROW,
+        sku: `SKU-${at + 1}`,
+        ...row,
+      }));
+      await applyMenu(context, store.id, menuCsv(rows), options);
+      const listed = [
+        ...(await context.catalog.menu(store.id)).products.values(),
+      ];
+      return {
+        ...store,
+        products: rows.map(row => ({
+          ...listed.find(product => product.externalSku === row.sku),
+        })),
+      };
+    },
+
+    async stockOf({ id, dispensaryId }) {
+      return (await context.catalog.menu(dispensaryId)).products.get(id)?.stock;
+    },
+
+    /**
+     * An approved adult with `addressId`. `verifyStatus` may be none, pending or rejected, and `address`
+     * another `{line, city, zip}` or null. `withPhotos` sends a drawn ID through the real review.
+     */
+    async addCustomer({
+      verifyStatus = 'approved',
+      idExpiresOn = ID_EXPIRES_ON,
+      address = HOME,
+      withPhotos,
+      ...fields
+    } = {}) {
+      const person = await addPerson({
+        role: 'customer',
+        legalName: 'Sam Rivera',
+        dob: '1990-05-04',
+        phone: '860-555-0100',
+        customerType: 'recreational',
+        ...fields,
+      });
+      if (withPhotos) {
+        const photos = await idPhotos({
+          ...person,
+          expiresOn: idExpiresOn,
+          number: String(100_000_000 + (count += 1)),
+        });
+        const { id } = await call(
+          person,
+          'post',
+          '/id-submissions',
+          formOf(photos),
+        );
+        if (verifyStatus !== 'pending') {
+          const decision =
+            verifyStatus === 'approved'
+              ? { approve: true, idExpiresOn }
+              : { approve: false, reason: 'photo_unclear' };
+          await call(
+            await reviewer(),
+            'post',
+            `/id-submissions/${id}/decision`,
+            decision,
+          );
+        }
+        person.submissionId = id;
+      } else {
+        await updateUser(context.db, person.id, {
+          verifyStatus,
+          idExpiresOn: verifyStatus === 'approved' ? idExpiresOn : null,
+        });
+      }
+      const addressId =
+        address && (await saveAddress(context, person.id, address)).id;
+      return { ...person, ...(await call(person, 'get', '/me')), addressId };
+    },
+
+    /** `status` is approved, pending, rejected or revoked. */
+    async addCard(
+      customer,
+      {
+        status = 'approved',
+        expiresOn = '2027-12-31',
+        registryNumber = `MMP-${1_000_000 + (count += 1)}`,
+        allotmentG,
+      } = {},
+    ) {
+      const card = await call(
+        customer,
+        'post',
+        '/medical-cards',
+        formOf({ registryNumber, expiresOn, photo: await plainPhoto() }),
+      );
+      const act = async (action, body) =>
+        call(
+          await reviewer(),
+          'post',
+          `/medical-cards/${card.id}/${action}`,
+          body,
+        );
+      if (status === 'pending') {
+        return card;
+      }
+      const decided = await act('decision', {
+        approve: status !== 'rejected',
+        reason: 'photo_unclear',
+        allotmentG,
+      });
+      return status === 'revoked'
+        ? act('revoke', { reason: 'Withdrawn by the registry.' })
+        : decided;
+    },
+
+    async addPatient({ card, ...fields } = {}) {
+      const patient = await world.addCustomer({
+        customerType: 'medical',
+        ...fields,
+      });
+      return { ...patient, cardId: (await world.addCard(patient, card)).id };
+    },
+
+    addDriver: fields =>
+      addPerson({ role: 'driver', legalName: 'Dana Brooks', ...fields }),
+    addReviewer: fields =>
+      addPerson({ role: 'reviewer', legalName: 'Rita Chen', ...fields }),
+    addStoreKey: ({ id }) => world.signIn({ id, role: 'store' }),
+
+    /** The body of a Confirm. `lines` is `[[product, qty], ...]`, and the slot is the next unless given. */
+    async cartFor(customer, lines, { slotStart, ...more } = {}) {
+      const [[{ dispensaryId }]] = lines;
+      return {
+        dispensaryId,
+        addressId: customer.addressId,
+        slotStart:
+          slotStart ??
+          (await call(customer, 'get', `/dispensaries/${dispensaryId}/slots`))
+            .items[0].start,
+        items: lines.map(([product, qty = 1]) => ({
+          productId: product.id,
+          qty,
+        })),
+        ...more,
+      };
+    },
+
+    reserve: async (customer, lines, options) =>
+      call(
+        customer,
+        'post',
+        '/reservations',
+        await world.cartFor(customer, lines, options),
+      ),
+
+    /** What a driver sends for a good sale. */
+    saleFor: (customer, order) => ({
+      status: 'completed',
+      idName: customer.legalName,
+      idDob: customer.dob,
+      idExpiresOn: ID_EXPIRES_ON,
+      registryCardChecked: true,
+      collectedCents: order.totalCents,
+      payMethod: 'cash',
+    }),
+
+    /** Takes a requested order up to `status`, through the API. Completing needs the `customer`. */
+    async advance(order, status, { driver, customer } = {}) {
+      const path = `/reservations/${order.id}`;
+      const courier = driver ?? (await world.addDriver());
+      await call(await reviewer(), 'post', `${path}/status`, {
+        status: 'confirmed',
+        addressChecked: true,
+      });
+      let moved = await call(await reviewer(), 'post', `${path}/driver`, {
+        driverId: courier.id,
+      });
+      for (const step of DRIVER_STEPS.slice(
+        0,
+        DRIVER_STEPS.indexOf(status) + 1,
+      )) {
+        moved = await call(
+          courier,
+          'post',
+          `${path}/status`,
+          step === 'completed'
+            ? world.saleFor(customer, order)
+            : { status: step },
+        );
+      }
+      return moved;
+    },
+
+    /** A completed purchase. */
+    buy: async (customer, lines, options) =>
+      world.advance(
+        await world.reserve(customer, lines, options),
+        'completed',
+        { customer },
+      ),
+  };
+  return world;
+}
