@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 import { labelClock } from './periods.js';
 
-const remembered = compute => {
+export const remembered = compute => {
   const cache = new LRUCache({
     max: 20_000,
     memoMethod: (_key, _stale, { context }) => compute(...context),

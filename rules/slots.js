@@ -1,6 +1,6 @@
 // One-hour delivery slots, for the server only. Each starts on the local hour.
 import { deliveryIntervals } from './hours.js';
-import { readClock } from './localTime.js';
+import { readClock, remembered } from './localTime.js';
 
 const MINUTE_MS = 60_000;
 
@@ -31,6 +31,11 @@ export function labelSlot(zone, start) {
     timeLabel: labelSpan(from, readClock(zone, start + SLOT_MS)),
   };
 }
+
+/** One labelled slot, shared by every store that offers it. */
+export const slotAt = remembered((zone, start) =>
+  Object.freeze({ start, ...labelSlot(zone, start) }),
+);
 
 /** The start of every slot in `range = { zone, fromDate, days }`, in order. */
 export function slotStarts(store, range) {

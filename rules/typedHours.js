@@ -3,7 +3,7 @@
 import { parseTypedDate } from './calendar.js';
 import { ALL_DAY } from './periods.js';
 
-const CLOSED = /^(closed?|off|none|-+)$/;
+const CLOSED = /^(closed?|off|none|-+)\.?$/;
 const ALWAYS = /^(open )?(24 ?(h|hrs?\.?|hours?)|24\/7|all day)$/;
 const TIME = /^(\d\d?)(?:[:.]?([0-5]\d))?(?::00)? ?(?:([ap])\.?(?:m\.?)?)?$/;
 const DATE = String.raw`\d{1,4}[-/]\d\d?[-/]\d{1,4}`;

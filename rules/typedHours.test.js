@@ -28,7 +28,7 @@ const MEANINGS = {
   '12:00-24:00': ['noon-midnight', '12pm-12am', '12:00-00:00', '12:00-23:59'],
   '00:00-24:00': ['Open 24 hours', '24h', '24/7', 'all day'],
   '10:00-13:00, 14:00-21:00': ['2pm-9pm; 10am-1pm', '10am-1pm and 2pm-9pm,'],
-  closed: ['CLOSED', ' Closed ', '—'],
+  closed: ['CLOSED', ' Closed. ', '—'],
 };
 
 for (const [meaning, spellings] of Object.entries(MEANINGS)) {

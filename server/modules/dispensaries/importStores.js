@@ -26,23 +26,37 @@ const LAYOUT = {
   required: REQUIRED_FIELDS,
 };
 
-function joinAddress({ address, city, state }, zip, profile) {
-  return address && city
-    ? `${address}, ${city}, ${state || profile.code} ${zip ?? ''}`
-    : address;
+const STATE_AND_ZIP = /, ?([A-Z]{2}),? (\d{5})(?:-\d{4})?$/;
+const SLASHED_DATE = /\b(\d\d?)\/(\d\d?)\/\d+/g;
+
+function fullAddress({ address, city, state, zip }, profile) {
+  if (!address || !(city || zip) || STATE_AND_ZIP.test(address)) {
+    return address;
+  }
+  const region = `${state || profile.code} ${parseZip(zip, 'zip') ?? ''}`;
+  return [address, city, region].filter(Boolean).join(', ');
 }
+
+const slashedDatesIn = ({ licenseExpiresOn = '', exceptions = '' }) => [
+  ...`${licenseExpiresOn} ${exceptions}`.matchAll(SLASHED_DATE),
+];
+
+// Where one date puts the day first, 4/3/2028 in the same file may not be April.
+const putsDayFirst = ({ row }) =>
+  slashedDatesIn(row).some(([, first, second]) => first > 12 && second <= 12);
 
 // A blank in the state's list means that the state does not know, so it must
 // not clear what the operator has added.
 function fromStateList(row) {
-  const filled = Object.entries(row).filter(([, text]) => text);
-  return { name: row.business, ...Object.fromEntries(filled) };
+  const known = Object.entries(row).filter(
+    ([field, text]) => text || REQUIRED_FIELDS.includes(field),
+  );
+  return { ...Object.fromEntries(known), name: row.name || row.business };
 }
 
 // An address such as "..., Enfield, CT 06082" vouches for a point by the border.
 function checkPoint(territory, { address, lat, lng }) {
-  const [, state, zip] =
-    /, ?([A-Z]{2}),? (\d{5})(?:-\d{4})?$/.exec(address) ?? [];
+  const [, state, zip] = STATE_AND_ZIP.exec(address) ?? [];
   const cause = territory.whyOutside({ lat, lng, state, zip });
   if (cause) {
     throw new RowError(cause);
@@ -50,8 +64,7 @@ function checkPoint(territory, { address, lat, lng }) {
 }
 
 function readStore(context, row, folder) {
-  const address = joinAddress(row, parseZip(row.zip, 'zip'), context.profile);
-  const cells = { ...row, address };
+  const cells = { ...row, address: fullAddress(row, context.profile) };
   const record = parseStoreRow(
     'business' in row ? fromStateList(cells) : cells,
   );
@@ -74,15 +87,29 @@ function warningsFor(record) {
   ].filter(Boolean);
 }
 
-async function readStores(context, path, report) {
-  const found = new Map();
-  for await (const { line, row, problem } of readTable(path, LAYOUT)) {
-    if (found.size + report.rejectedCount >= MAX_ROWS) {
+async function readEntries(path) {
+  const entries = [];
+  for await (const entry of readTable(path, LAYOUT)) {
+    if (entries.push(entry) > MAX_ROWS) {
       throw new FileError(`The file has more than ${MAX_ROWS} stores.`);
     }
+  }
+  return entries;
+}
+
+async function readStores(context, path, report) {
+  const entries = await readEntries(path);
+  const dayFirst = entries.find(putsDayFirst);
+  const found = new Map();
+  for (const { line, row, problem } of entries) {
     try {
       if (problem) {
         throw new RowError(problem);
+      }
+      if (dayFirst && slashedDatesIn(row).length > 0) {
+        throw new RowError(
+          `line ${dayFirst.line} puts the day before the month: write dates as 2027-12-31`,
+        );
       }
       const record = readStore(context, row, dirname(path));
       const earlier = found.get(licenseKey(record));

@@ -40,8 +40,15 @@ export function readPhone(text) {
   return `(${area}) ${exchange}-${number}${extension ? ` x${extension}` : ''}`;
 }
 
+// Spreadsheets also save 12/31/27 and 2027/12/31.
+const spellOutDate = text =>
+  text
+    .replace(/^(\d\d?\/\d\d?)\/(\d\d)$/, '$1/20$2')
+    .replace(/^(\d{4})\/(\d\d?\/\d\d?)$/, '$2/$1');
+
 export const readDate = text =>
-  parseTypedDate(text) ?? refuse('is not a date: write 2027-12-31');
+  parseTypedDate(spellOutDate(text)) ??
+  refuse('is not a date: write 2027-12-31');
 
 const isWebAddress = text =>
   /^https?:\/\/\S+$/i.test(text) && URL.canParse(text);

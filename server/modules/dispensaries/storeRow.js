@@ -153,13 +153,14 @@ export class RowError extends Error {}
  */
 export function parseStoreRow(row) {
   const record = {};
-  for (const [name, { parse, blankKeeps }] of Object.entries(FIELDS)) {
+  for (const name of Object.keys(FIELDS).filter(field => field in row)) {
+    const { parse, blankKeeps } = FIELDS[name];
     const text = String(row[name] ?? '').trim();
     if (text) {
       record[name] = parse(text, name);
     } else if (REQUIRED_FIELDS.includes(name)) {
       throw new RowError(`${name} is blank`);
-    } else if (name in row && !blankKeeps) {
+    } else if (!blankKeeps) {
       record[name] = null;
     }
   }

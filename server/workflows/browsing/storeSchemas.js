@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { LICENSE_TYPES } from '../../../rules/licensing.js';
+import { WEEKDAYS } from '../../../rules/periods.js';
+
+const instant = z.iso.datetime();
+const date = z.iso.date();
+const weekday = z.enum(WEEKDAYS);
+const optionalText = z.string().nullable();
+
+const degrees = most =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .pipe(z.coerce.number().min(-most).max(most))
+    .optional();
+
+export const positionQuery = z
+  .object({ lat: degrees(90), lng: degrees(180) })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    path: ['lat'],
+    message: 'Send both lat and lng, or neither.',
+  });
+
+export const slotsQuery = z.object({ includeFull: z.stringbool().optional() });
+
+const slot = z.object({
+  start: instant,
+  date,
+  dayLabel: z.string(),
+  timeLabel: z.string(),
+});
+
+export const slotSchema = slot.extend({ full: z.boolean() });
+
+const schedule = z.object({
+  days: z.array(
+    z.object({ date, weekday, dayLabel: z.string(), start: instant }),
+  ),
+  end: instant,
+  intervals: z.array(
+    z.object({
+      start: instant,
+      end: instant,
+      startLabel: z.string(),
+      endLabel: z.string(),
+    }),
+  ),
+});
+
+export const storeSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  licenseNumber: z.string(),
+  licenseType: z.enum(LICENSE_TYPES),
+  licenseExpiresOn: date.nullable(),
+  active: z.boolean(),
+  address: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  phone: optionalText,
+  website: optionalText,
+  parking: optionalText,
+  accessibility: optionalText,
+  payments: z.array(z.enum(['cash', 'debit'])),
+  deliveryRadiusKm: z.number().nullable(),
+  hours: z
+    .record(weekday, z.array(z.object({ open: z.string(), close: z.string() })))
+    .nullable(),
+  weekHours: z.array(
+    z.object({
+      weekday,
+      dayLabel: z.string(),
+      hoursLabel: z.string(),
+      deliveryLabel: optionalText,
+    }),
+  ),
+  holidays: z.array(
+    z.object({
+      date,
+      name: optionalText,
+      dayLabel: z.string(),
+      hoursLabel: z.string(),
+    }),
+  ),
+  schedule: schedule.nullable(),
+  openNow: z.boolean(),
+  distanceKm: z.number().nullable(),
+  deliversToYou: z.boolean().nullable(),
+  takesReservations: z.boolean(),
+  nextSlot: slot.extend({ startLabel: z.string() }).nullable(),
+  menuRefreshedAt: instant.nullable(),
+});
