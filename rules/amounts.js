@@ -31,7 +31,7 @@ function readPotency(text, category) {
   const { measures } = quantitiesIn(text);
   const top = Math.max(...numbersIn(text));
   if (/mg ?\/ ?(g|ml)\b/i.test(text)) {
-    return top >= 0 && top <= 1000 ? { pct: top / 10 } : {};
+    return top >= 0 && top <= 1000 ? { pct: top / 10, isPerUnit: true } : {};
   }
   if (measures.length > 0) {
     const largest = measures.reduce((a, b) => (b.mg > a.mg ? b : a));
@@ -118,7 +118,9 @@ function amountsByWeight({ category, measures, count, thc, cbd }) {
   };
 }
 
-function amountsByDose({ category, measures, count, thc, cbd }) {
+function amountsByDose({ category, measures, count, isCounted, thc, cbd }) {
+  // "10mg each" of an unstated number of gummies says nothing of the pack.
+  const givesPack = ({ each }) => !each || isCounted || category !== 'edible';
   const unnamed = measures.filter(
     ({ substance, unit, mg }) =>
       !substance &&
@@ -134,14 +136,16 @@ function amountsByDose({ category, measures, count, thc, cbd }) {
           mayIncludeCbd: measure.unit === 'g',
         })),
         ...(isDose(cell) ? [cell] : []),
-      ],
+      ].filter(givesPack),
       count,
       mg => isMain && mg <= ONE_SERVING_MG,
     );
   const thcDose = doseOf('thc', thc, category !== 'cbd');
   const cbdDose = doseOf('cbd', cbd, category === 'cbd');
   const net = measures.find(
-    ({ unit, mg }) => unit === 'g' && mg >= SMALLEST_NET_WEIGHT_MG,
+    ({ unit, mg }) =>
+      (unit === 'g' || (unit === 'ml' && thc.isPerUnit)) &&
+      mg >= SMALLEST_NET_WEIGHT_MG,
   );
   const fromPercent = settle(
     net ? [{ mg: (net.mg * thc.pct) / 100, each: net.each }] : [],
@@ -198,6 +202,7 @@ export function amountsOf({ category, name, size = '', thc = '', cbd = '' }) {
     category,
     measures: [...inSize.measures, ...inName.measures],
     count: Math.max(1, ...counts),
+    isCounted: counts.length > 0,
     thc: readPotency(thc, category),
     cbd: readPotency(cbd, category),
   };

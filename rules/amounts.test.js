@@ -123,6 +123,8 @@ cases('edible', [
   [{ name: 'Plum 5mg 20pk' }, { thcMg: 100, checkLabel: 1 }],
   [{ thc: '0.29mg' }, { thcMg: null }],
   [{ thc: '0mg' }, { thcMg: null }],
+  [{ size: '10mg per piece' }, { thcMg: null }],
+  [{ size: '30ml', thc: '10 mg/ml' }, { thcMg: 300 }],
   [{ size: '10-Pack', thc: '0.2%' }, { thcMg: null }],
 ]);
 

@@ -23,6 +23,11 @@ const QUANTITY = new RegExp(
   `\\b(${CANNABINOID}):? ?${MEASURE}(${EACH})?|${MEASURE}(?: ?(${CANNABINOID}))?(${EACH})?`,
   'g',
 );
+const NUMBER = new RegExp(DECIMAL, 'g');
+const SIZE_MARKER = new RegExp(
+  `${MEASURE}(?: ?thc\\b(?! ?[:/]))?(?:${EACH})?`,
+  'g',
+);
 const CANNABINOID_LIST = new RegExp(
   `\\b${CANNABINOID}(?: ?[:/+] ?${CANNABINOID})+`,
   'g',
@@ -64,8 +69,7 @@ function readNumber(text) {
 }
 
 /** Every number in a text, so both ends of "19.2% - 20.3%". */
-export const numbersIn = text =>
-  (text.match(new RegExp(DECIMAL, 'g')) ?? []).map(readNumber);
+export const numbersIn = text => (text.match(NUMBER) ?? []).map(readNumber);
 
 function toMeasure(number, spelling, substance, each) {
   const { unit, mg } = UNITS.find(({ pattern }) => pattern.test(spelling));
@@ -78,6 +82,9 @@ function toMeasure(number, spelling, substance, each) {
  * the `substance` written beside it, if any, and `each` when it is per piece.
  */
 export function quantitiesIn(text) {
+  if (!/\p{N}/u.test(text) || !/\p{L}/u.test(text)) {
+    return { measures: [], count: null };
+  }
   // "CBD:THC 100mg" names a ratio, not the substance of the figure after it.
   const plain = respell(text).replace(CANNABINOID_LIST, '|');
   const measures = [...plain.matchAll(QUANTITY)].map(found =>
@@ -93,9 +100,4 @@ export function quantitiesIn(text) {
 
 /** The text in lower case, with a bar in place of each measure and pack count. */
 export const withoutQuantities = text =>
-  respell(text)
-    .replace(
-      new RegExp(`${MEASURE}(?: ?thc\\b(?! ?[:/]))?(?:${EACH})?`, 'g'),
-      '|',
-    )
-    .replace(PACK, '|');
+  respell(text).replace(SIZE_MARKER, '|').replace(PACK, '|');

@@ -24,14 +24,9 @@ export class OlderSourceError extends FileError {
  * Replaces a store's menu with CSV or JSON bytes, whose counts were true at
  * `sourceTime`. Gives the report, or throws a FileError and changes nothing.
  */
-export async function applyMenu(
-  context,
-  storeId,
-  bytes,
-  { sourceTime, onProgress } = {},
-) {
+export async function applyMenu(context, storeId, bytes, { sourceTime } = {}) {
   const { db, clock, profile, catalog } = context;
-  const report = new MenuReport({ onProgress });
+  const report = new MenuReport();
   const products = await readMenu(bytes, {
     report,
     isAmountKnown: product => flowerMgOf(product, profile) !== null,

@@ -83,6 +83,10 @@ export const storeTables = {
       lastSuccessAt: 'int?',
       lastErrorAt: 'int?',
       lastError: 'text?',
+      // The store's infoVersion when its feed was last claimed.
+      infoVersion: 'int',
+      rejectedRows: 'int?',
+      firstRejection: 'text?',
     },
     key: ['dispensaryId'],
   },
