@@ -35,6 +35,10 @@ api.interceptors.request.use(
     if (session && !config.anonymous) {
       config.headers.Authorization = bearer();
     }
+    // Left without a body, axios may label the call as a form.
+    if (config.method === 'post') {
+      config.data ??= {};
+    }
     return config;
   },
   null,

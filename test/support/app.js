@@ -18,7 +18,7 @@
 //
 // The phone: restartApp() keeps storage and keychain; `network` is below; `device`
 // is in device.js. renderHookInApp(useThing, { as }) runs a hook with no screens.
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { persistStore } from 'redux-persist';
 import { saveToken } from '../../src/services/keychain';
 import { createStore } from '../../src/store/createStore';
@@ -73,7 +73,7 @@ export async function closeApp() {
     running = null;
     sleep();
     await settle();
-    cleanup();
+    await cleanupAsync();
   }
 }
 
