@@ -73,11 +73,11 @@ function detailsOf(store, zone, today) {
   };
 }
 
-/** `members` is the details' JSON without its braces, ready to be sent. */
+/** `closingJson` ends a JSON object whose first members the caller writes. */
 export const readyDetails = cachedPerStore(({ profile }, store, today) => {
   const details = detailsOf(store, profile.timeZone, today);
   return {
-    members: Buffer.from(JSON.stringify(details).slice(1, -1)),
+    closingJson: Buffer.from(`,${JSON.stringify(details).slice(1)}`),
     openSpans: (details.schedule?.intervals ?? []).map(({ start, end }) => ({
       start: Date.parse(start),
       end: Date.parse(end),

@@ -1,6 +1,7 @@
 import { deliversTo, distanceKm } from '../../../rules/deliveryArea.js';
 import { isLicensedOn } from '../../../rules/licensing.js';
-import { readClock } from '../../../rules/localTime.js';
+import { readClock, remembered } from '../../../rules/localTime.js';
+import { slotAt } from '../../../rules/slots.js';
 import {
   bookableSlots,
   firstBookableSlot,
@@ -10,12 +11,9 @@ import { isoOf } from '../../platform/clock.js';
 import { found } from '../../platform/refusal.js';
 import { readyDetails } from './storeDetails.js';
 
-const [LIST_START, LIST_END, COMMA, STORE_END] = [
-  '{"items":[',
-  '],"next":null}',
-  ',',
-  '}',
-].map(text => Buffer.from(text));
+const LIST_START = Buffer.from('{"items":[');
+const LIST_END = Buffer.from('],"next":null}');
+const COMMA = Buffer.from(',');
 
 const compareNames = new Intl.Collator('en-US').compare;
 
@@ -26,41 +24,39 @@ const takesReservations = store =>
 
 const presentSlot = slot => ({ ...slot, start: isoOf(slot.start) });
 
+const presentNextSlot = remembered((zone, start) => ({
+  ...presentSlot(slotAt(zone, start)),
+  startLabel: readClock(zone, start).timeLabel,
+}));
+
 function nextSlotOf(context, store, isFull) {
   const slot =
     takesReservations(store) &&
     firstBookableSlot(context, store, ({ start }) => !isFull(store.id, start));
-  return slot
-    ? {
-        ...presentSlot(slot),
-        startLabel: readClock(context.profile.timeZone, slot.start).timeLabel,
-      }
-    : null;
-}
-
-function locate(store, position) {
-  return position.lat === undefined
-    ? { store, distanceKm: null, deliversToYou: null }
-    : {
-        store,
-        distanceKm: distanceKm(store, position),
-        deliversToYou: deliversTo(store, position),
-      };
+  return slot ? presentNextSlot(context.profile.timeZone, slot.start) : null;
 }
 
 // Only the few members that follow the clock or the customer are written anew.
-function storeChunks(context, { store, ...fromPosition }, isFull) {
+function present(context, store, position, isFull) {
   const now = context.clock.now();
-  const { members, openSpans } = readyDetails(context, store);
-  const live = JSON.stringify({
-    ...fromPosition,
+  const { closingJson, openSpans } = readyDetails(context, store);
+  const isLocated = position.lat !== undefined;
+  const live = {
+    distanceKm: isLocated ? distanceKm(store, position) : null,
+    deliversToYou: isLocated ? deliversTo(store, position) : null,
     openNow: openSpans.some(({ start, end }) => start <= now && now < end),
     takesReservations: takesReservations(store),
     nextSlot: nextSlotOf(context, store, isFull),
     menuRefreshedAt: isoOf(store.menuRefreshedAt),
-  });
-  return [Buffer.from(live.slice(0, -1)), COMMA, members, STORE_END];
+  };
+  const openingJson = Buffer.from(JSON.stringify(live).slice(0, -1));
+  return { store, distanceKm: live.distanceKm, openingJson, closingJson };
 }
+
+const nearestFirst = (a, b) =>
+  a.distanceKm - b.distanceKm ||
+  compareNames(a.store.name, b.store.name) ||
+  compareNames(a.store.licenseNumber, b.store.licenseNumber);
 
 async function licensedStores({ catalog, clock }) {
   const today = clock.today();
@@ -74,21 +70,26 @@ export async function storeListJson(context, position) {
   const stores = await licensedStores(context);
   const isFull = await fullSlots(context.db, context.clock.now());
   const chunks = stores
-    .map(store => locate(store, position))
-    .sort(
-      (a, b) =>
-        a.distanceKm - b.distanceKm ||
-        compareNames(a.store.name, b.store.name) ||
-        compareNames(a.store.licenseNumber, b.store.licenseNumber),
-    )
-    .flatMap(located => [COMMA, ...storeChunks(context, located, isFull)]);
+    .map(store => present(context, store, position, isFull))
+    .sort(nearestFirst)
+    .flatMap(({ openingJson, closingJson }) => [
+      COMMA,
+      openingJson,
+      closingJson,
+    ]);
   return Buffer.concat([LIST_START, ...chunks.slice(1), LIST_END]);
 }
 
 export async function storeJson(context, id, position) {
   const store = found(withId(await licensedStores(context), id), 'store');
   const isFull = await fullSlots(context.db, context.clock.now(), id);
-  return Buffer.concat(storeChunks(context, locate(store, position), isFull));
+  const { openingJson, closingJson } = present(
+    context,
+    store,
+    position,
+    isFull,
+  );
+  return Buffer.concat([openingJson, closingJson]);
 }
 
 /** A store that has lost its license has no slots, but its orders may still ask. */
