@@ -4,14 +4,13 @@ import fc from 'fast-check';
 import { MAX_PHOTO_BYTES } from '../../rules/photoLimits.js';
 import { DAY, HOUR } from '../../server/platform/clock.js';
 import {
-  formOf,
   newCustomer,
   newReviewer,
-  plainPhoto,
   sendCard,
   sendId,
   startReviewing,
 } from '../support/documents.js';
+import { formOf, plainPhoto } from '../support/forms.js';
 
 const rowsOf = (server, table) =>
   server.context.db.selectFrom(table).selectAll().execute();

@@ -2,13 +2,13 @@ import { test } from 'node:test';
 import { expect } from 'expect';
 import { PAGE_SIZE } from '../../server/platform/paging.js';
 import {
-  ID_EXPIRES_ON,
   newCustomer,
   newReviewer,
-  plainPhoto,
   sendId,
   startReviewing,
 } from '../support/documents.js';
+import { plainPhoto } from '../support/forms.js';
+import { ID_EXPIRES_ON } from '../support/world.js';
 
 const SAM = {
   legalName: 'Sam Rivera',

@@ -92,11 +92,8 @@ function documentsIn(table) {
 export const idSubmissions = documentsIn('idSubmissions');
 export const medicalCards = documentsIn('medicalCards');
 
-/** Deletes a customer's documents and photos, and returns the documents' ids. */
 export async function eraseVerification(trx, userId) {
-  const erase = table => trx.deleteFrom(table).where('userId', '=', userId);
-  await erase('images').execute();
-  const submissions = await erase('idSubmissions').returning('id').execute();
-  const cards = await erase('medicalCards').returning('id').execute();
-  return [...submissions, ...cards].map(row => row.id);
+  for (const table of ['images', 'idSubmissions', 'medicalCards']) {
+    await trx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
 }
