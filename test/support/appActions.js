@@ -3,17 +3,42 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const CONTROLS = /^(button|link|tab|radio|checkbox|switch|option|menuitem)$/;
 
+const textOf = node =>
+  typeof node === 'string' ? node : node.children.map(textOf).join('');
+
+// The screen's words say more about a failure than its whole tree does.
+function describeScreen() {
+  const texts = screen.queryAllByText(/\w/).map(textOf);
+  const labels = screen
+    .queryAllByLabelText(/./)
+    .map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+  return `Texts: ${texts.join(' | ')}\nLabels: ${labels.join(' | ')}`;
+}
+
+/** Waits until `find` gives a list of one element, or one that has an `nth`. */
+async function waitForOne(wanted, find, nth) {
+  const failure = new Error();
+  let found = [];
+  const chosen = () => found.at(nth ?? (found.length === 1 ? 0 : Infinity));
+  try {
+    await waitFor(() => {
+      found = find();
+      expect(Boolean(chosen())).toBe(true);
+    });
+  } catch {
+    failure.message = `Found ${found.length} of ${wanted}.\n${describeScreen()}`;
+    throw failure;
+  }
+  return chosen();
+}
+
 /** `name` is a whole label or a RegExp. `nth` picks among several; -1 is the last. */
 export const findControl = (name, { role = CONTROLS, nth, ...state } = {}) =>
-  waitFor(() => {
-    const options = { name, ...state };
-    const control =
-      nth === undefined
-        ? screen.getByRole(role, options)
-        : screen.getAllByRole(role, options).at(nth);
-    expect(control).toBeDefined();
-    return control;
-  });
+  waitForOne(
+    `the control "${name}" ${JSON.stringify(state)}`,
+    () => screen.queryAllByRole(role, { name, ...state }),
+    nth,
+  );
 
 export async function press(name, options) {
   fireEvent.press(await findControl(name, { disabled: false, ...options }));
@@ -23,11 +48,13 @@ export async function press(name, options) {
 export const openTab = name => press(new RegExp(`^${name}(,|$)`), { nth: -1 });
 
 export async function type(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  const find = () => screen.queryAllByLabelText(label);
+  fireEvent.changeText(await waitForOne(`the field "${label}"`, find), text);
 }
 
 /** Resolves to the first visible text that matches. */
-export const see = async text => (await screen.findAllByText(text))[0];
+export const see = text =>
+  waitForOne(`the text "${text}"`, () => screen.queryAllByText(text), 0);
 
 export const seeNo = text =>
-  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  waitFor(() => expect(screen.queryAllByText(text).map(textOf)).toEqual([]));

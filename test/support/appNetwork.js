@@ -16,7 +16,6 @@ export const wire = {
       socketsRefused: false,
       faults: [],
       calls: [],
-      socketsOpened: 0,
     });
   },
   dropSockets: () => sockets.forEach(socket => socket.terminate()),
@@ -70,7 +69,6 @@ class SocketOverWire extends NodeWebSocket {
   constructor(url, protocols) {
     const { pathname, search } = new URL(url);
     super(wire.serverUrl + pathname + search, protocols);
-    wire.socketsOpened += 1;
     sockets.add(this);
     this.on('close', () => sockets.delete(this));
     this.on('error', () => {});
