@@ -10,6 +10,21 @@ export default {
     home: 'Your address',
     scale: '{{miles}} mi',
   },
+  directions: {
+    choose: 'Open directions in',
+    failed: 'No maps app opened',
+    apps: {
+      device: 'Your maps app',
+      device_ios: 'Apple Maps',
+      google: 'Google Maps',
+      waze: 'Waze',
+    },
+  },
+  copy: {
+    action: 'Copy',
+    done: 'Copied',
+    failed: "That couldn't be copied",
+  },
   zoom: {
     close: 'Close',
     in: 'Zoom in',

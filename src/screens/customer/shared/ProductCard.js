@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatCents } from '../../../../rules/money.js';
+import {
+  Card,
+  IconButton,
+  Pill,
+  ProductArt,
+  Row,
+  Text,
+} from '../../../components';
+import { useOnline } from '../../../hooks/connection';
+import { selectQuantity } from '../../../store/cart';
+import { TOUCH_TARGET, radius, space } from '../../../theme';
+import { potencyText, sizeText, strainText } from './productText';
+import { storeOf, useAddToCart } from './useAddToCart';
+
+const ART_HEIGHT = 120;
+const FEW_LEFT = 5;
+
+const QuickAdd = ({ product }) => {
+  const { t } = useTranslation();
+  const addLines = useAddToCart();
+  const isOnline = useOnline();
+  const inCart = useSelector(state => selectQuantity(state, product.id));
+  return (
+    <IconButton
+      kind="primary"
+      icon="plus"
+      label={t('browsing.card.add', { name: product.name })}
+      count={inCart}
+      disabled={!isOnline || inCart >= product.stock}
+      onPress={() => addLines(storeOf(product), [{ product, qty: 1 }])}
+      style={styles.add}
+    />
+  );
+};
+
+/**
+ * Opens the product, and with `canAdd` has a button that adds one to the cart.
+ * It takes its width from `style`. `showStore` names the store.
+ */
+const ProductCard = ({
+  product,
+  canAdd = true,
+  isBoughtBefore,
+  showStore,
+  style,
+}) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { name, stock } = product;
+  const price = formatCents(product.priceCents);
+  const marks = [
+    stock === 0 && { tone: 'neutral', label: t('browsing.stock.soldOut') },
+    stock > 0 &&
+      stock <= FEW_LEFT && {
+        tone: 'warning',
+        label: t('browsing.stock.few', { count: stock }),
+      },
+    product.medicalOnly && { tone: 'info', label: t('browsing.card.medical') },
+    isBoughtBefore && { tone: 'success', label: t('browsing.card.bought') },
+  ].filter(Boolean);
+  const tag = strainText(product) ?? t(`common.category.${product.category}`);
+  const details = [
+    product.brand,
+    potencyText(product),
+    showStore && product.dispensaryName,
+  ].filter(Boolean);
+  const spoken = [name, price, sizeText(product), tag, ...details]
+    .concat(marks.map(mark => mark.label))
+    .filter(Boolean);
+
+  return (
+    <View style={style}>
+      <Card
+        label={spoken.join(', ')}
+        onPress={() =>
+          navigation.push('Product', {
+            productId: product.id,
+            dispensaryId: product.dispensaryId,
+          })
+        }
+        style={styles.card}
+      >
+        <View>
+          <ProductArt
+            product={product}
+            height={ART_HEIGHT}
+            style={stock === 0 && styles.faded}
+          />
+          <Pill label={tag} tone="neutral" style={styles.tag} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {name}
+          </Text>
+          {details.map((line, at) => (
+            <Text key={at} variant="caption" color="muted" numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
+          {marks.length > 0 && (
+            <Row wrap gap={space.xs} style={styles.marks}>
+              {marks.map(mark => (
+                <Pill key={mark.tone} {...mark} />
+              ))}
+            </Row>
+          )}
+          <Row wrap gap={0} style={styles.priceLine}>
+            <Text variant="price" color={stock === 0 ? 'muted' : 'primary'}>
+              {price}
+            </Text>
+            <Text variant="caption" color="muted" style={styles.size}>
+              {sizeText(product)}
+            </Text>
+          </Row>
+        </View>
+      </Card>
+      {canAdd && stock > 0 && product.flowerEquivG !== null && (
+        <QuickAdd product={product} />
+      )}
+    </View>
+  );
+};
+
+export default memo(ProductCard);
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, padding: 6, gap: space.sm },
+  faded: { opacity: 0.4 },
+  tag: { position: 'absolute', top: 6, left: 6 },
+  words: { flexGrow: 1, paddingHorizontal: 6, paddingBottom: 6 },
+  marks: { marginTop: space.xs },
+  priceLine: {
+    alignItems: 'baseline',
+    columnGap: 6,
+    marginTop: 'auto',
+    paddingTop: 6,
+  },
+  size: { flexShrink: 1 },
+  add: {
+    position: 'absolute',
+    top: ART_HEIGHT - TOUCH_TARGET + 2,
+    right: space.md,
+    borderRadius: radius.pill,
+  },
+});

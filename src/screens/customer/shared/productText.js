@@ -1,0 +1,40 @@
+// Each takes a product or an order's line, and gives null where there is nothing to say.
+import i18next from '../../../i18n';
+
+/** "3.5 g · Hybrid", leaving out the parts that are empty. */
+export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+export const sizeText = product => product.sizeLabel ?? null;
+
+export const strainText = ({ strainType }) =>
+  strainType && strainType !== 'none'
+    ? i18next.t(`common.strain.${strainType}`)
+    : null;
+
+/** "22%" or "100 mg" of 'thc' or 'cbd'. A doubtful dose is never shown. */
+export function amountText(product, compound) {
+  const percent = product[`${compound}Pct`];
+  const mg = product[`${compound}Mg`];
+  if (product.checkLabel || !(percent || mg)) {
+    return null;
+  }
+  return i18next.t(percent ? 'browsing.amount.percent' : 'browsing.amount.mg', {
+    amount: Number((percent || mg).toFixed(2)),
+  });
+}
+
+/** "THC 22% · CBD 1%". */
+export function potencyText(product) {
+  if (product.checkLabel) {
+    return i18next.t('browsing.amount.checkLabel');
+  }
+  const amounts = ['thc', 'cbd'].map(compound => {
+    const amount = amountText(product, compound);
+    return amount && i18next.t(`browsing.amount.${compound}`, { amount });
+  });
+  return joinFacts(...amounts) || null;
+}
+
+/** "3.5 g · Hybrid · THC 22%". */
+export const factsText = product =>
+  joinFacts(sizeText(product), strainText(product), potencyText(product));
