@@ -1,11 +1,18 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { describe, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import { expect } from 'expect';
 import {
   importAddresses,
   searchPlaces,
 } from '../../server/modules/places/index.js';
-import { startServer } from '../support/server.js';
+import { startServer, TEST_KEY } from '../support/server.js';
 
+const CLI = fileURLToPath(new URL('../../server/cli/main.js', import.meta.url));
 const HEADER = 'line,unit,city,zip,lat,lng\n';
 const QUARRY = '12 Quarry St,,Bolton,06043,41.77,-72.44\n';
 
@@ -123,4 +130,31 @@ test('a file of several batches arrives whole', async t => {
   );
   expect(await load(HEADER + rows.join(''))).toMatchObject({ added: 2500 });
   expect(await find('2500 quarry')).toHaveLength(1);
+});
+
+test('the command works beside a running server, and fails only when no row is usable', async t => {
+  const folder = await mkdtemp(join(tmpdir(), 'addresses-'));
+  const env = { DATA_DIR: folder, ENCRYPTION_KEY: TEST_KEY };
+  const { context } = await startServer(t, { env });
+  t.after(() => rm(folder, { recursive: true }));
+  const file = join(folder, 'list.csv');
+  const run = async rows => {
+    await writeFile(file, HEADER + rows);
+    return promisify(execFile)(
+      process.execPath,
+      [CLI, 'import', 'addresses', file],
+      { env },
+    );
+  };
+  const outside = QUARRY.replace('06043', '01106');
+
+  await expect(run(outside)).rejects.toMatchObject({
+    code: 1,
+    stderr: expect.stringContaining('No usable row'),
+  });
+  expect(await searchPlaces(context, '12 quarry')).toEqual([]);
+  expect((await run(QUARRY + outside)).stdout).toMatch(
+    /Rejected line 3.*\n1 added/,
+  );
+  expect(await searchPlaces(context, '12 quarry')).toHaveLength(1);
 });
