@@ -36,6 +36,14 @@ export const canMove = (from, to, role) =>
 export const canEverMove = (to, role) =>
   STATUSES.some(from => canMove(from, to, role));
 
+/** The statuses of a delivery that goes well, in order. */
+export const DELIVERY_STEPS = [...OPEN_STATUSES, 'completed'];
+
+export const stepsAfter = status =>
+  isOpen(status)
+    ? DELIVERY_STEPS.slice(DELIVERY_STEPS.indexOf(status) + 1)
+    : [];
+
 export const canChangeSlot = status =>
   ['requested', 'confirmed'].includes(status);
 

@@ -1,4 +1,5 @@
 import { useCartCount } from '../hooks/cart';
+import { useSlotReminders } from '../hooks/slotReminders';
 import browsing from '../screens/customer/browsing/screens';
 import checkout from '../screens/customer/checkout/screens';
 import identity from '../screens/customer/identity/screens';
@@ -18,6 +19,17 @@ const TABS = [
   { name: 'OrdersTab', root: 'Orders', icon: 'receipt-text' },
 ];
 
-const CustomerTabs = () => <RoleTabs tabs={TABS} screens={SCREENS} />;
+// Apart from the tabs, so that a change in the history does not redraw them.
+const SlotReminders = () => {
+  useSlotReminders();
+  return null;
+};
+
+const CustomerTabs = () => (
+  <>
+    <SlotReminders />
+    <RoleTabs tabs={TABS} screens={SCREENS} />
+  </>
+);
 
 export default CustomerTabs;

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { formatCents } from '../../../rules/money.js';
+import { radius, space } from '../../theme';
+import ProductArt from '../art/ProductArt';
+import Row from '../Row';
+import Text from '../Text';
+
+/** A receipt line in the shape of the product that it was. */
+export const productOfItem = item => ({
+  ...item,
+  id: item.productId,
+  name: item.nameSnapshot,
+  priceCents: item.priceCentsSnapshot,
+});
+
+/** `children` go under the name. Without `qty` there is no amount. */
+export const OrderLine = ({ product, qty, children }) => (
+  <Row gap={space.md} style={styles.line}>
+    <ProductArt product={product} size={52} style={styles.art} />
+    <View style={styles.words}>
+      <Row spread wrap gap={0} style={styles.top}>
+        <Text variant="strong" style={styles.name}>
+          {qty ? `${qty} × ${product.name}` : product.name}
+        </Text>
+        {qty > 0 && (
+          <Text variant="strong">{formatCents(qty * product.priceCents)}</Text>
+        )}
+      </Row>
+      <Text variant="caption" color="muted">
+        {[product.brand, product.sizeLabel].filter(Boolean).join(' · ')}
+      </Text>
+      {children}
+    </View>
+  </Row>
+);
+
+/** A reservation's `items`. `renderExtra(item)` adds to a line. */
+const OrderLines = ({ items, renderExtra }) => (
+  <View style={styles.lines}>
+    {items.map(item => (
+      <OrderLine key={item.id} product={productOfItem(item)} qty={item.qty}>
+        {renderExtra?.(item)}
+      </OrderLine>
+    ))}
+  </View>
+);
+
+export default OrderLines;
+
+const styles = StyleSheet.create({
+  lines: { gap: space.lg },
+  line: { alignItems: 'flex-start' },
+  art: { borderRadius: radius.tile },
+  words: { flex: 1, gap: 2 },
+  top: { alignItems: 'flex-start', columnGap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});

@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { stepsAfter } from '../../../rules/statusMoves.js';
+import { radius, space, usePalette } from '../../theme';
+import IconTile from '../IconTile';
+import { STATUS_LOOKS } from '../StatusPill';
+import Text from '../Text';
+
+const MARK = 32;
+
+const EVENT_ICONS = {
+  assigned: 'account-outline',
+  slot_changed: 'calendar-edit',
+  returned: 'keyboard-return',
+  sale_recorded: 'cash-check',
+};
+
+/** What has happened, oldest first, each with its `title`. */
+export const happeningsOf = (t, { timeline, events }) =>
+  [...timeline, ...events]
+    .sort((a, b) => Date.parse(a.at) - Date.parse(b.at))
+    .map(entry => ({
+      ...entry,
+      title: entry.status
+        ? t(`common.status.${entry.status}`)
+        : t(`common.event.${entry.event}`),
+    }));
+
+const Step = ({ status, event, title, label, isCurrent, isLast }) => {
+  const palette = usePalette();
+  const look = STATUS_LOOKS[status] ?? { icon: EVENT_ICONS[event] };
+  return (
+    <View role="listitem" style={styles.step}>
+      <View style={styles.rail}>
+        {label ? (
+          <IconTile
+            round
+            size={MARK}
+            icon={look.icon}
+            tone={isCurrent ? look.tone : 'primary'}
+          />
+        ) : (
+          <View style={[styles.ahead, { borderColor: palette.outline }]} />
+        )}
+        {!isLast && (
+          <View style={[styles.link, { backgroundColor: palette.border }]} />
+        )}
+      </View>
+      <View style={[styles.words, !isLast && styles.spaced]}>
+        <Text
+          variant={isCurrent ? 'strong' : 'body'}
+          color={label ? 'text' : 'muted'}
+        >
+          {title}
+        </Text>
+        {Boolean(label) && (
+          <Text variant="caption" color="muted">
+            {label}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+};
+
+/** What has happened to a `reservation` and when, then the steps still ahead. */
+const Timeline = ({ reservation }) => {
+  const { t } = useTranslation();
+  const steps = [
+    ...happeningsOf(t, reservation),
+    ...stepsAfter(reservation.status).map(status => ({
+      title: t(`common.ahead.${status}`),
+    })),
+  ];
+  return (
+    <View role="list">
+      {steps.map((step, at) => (
+        <Step
+          key={at}
+          {...step}
+          isCurrent={step.status === reservation.status}
+          isLast={at === steps.length - 1}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default Timeline;
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: space.md },
+  rail: { width: MARK, alignItems: 'center' },
+  ahead: {
+    width: 14,
+    height: 14,
+    marginVertical: 4,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+  },
+  link: { flex: 1, width: 2 },
+  words: { flex: 1 },
+  spaced: { paddingBottom: space.md },
+});

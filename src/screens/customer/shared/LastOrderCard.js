@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatCents } from '../../../../rules/money.js';
+import { isOpen } from '../../../../rules/statusMoves.js';
+import {
+  Button,
+  Card,
+  ListRow,
+  ProductArt,
+  Row,
+  STATUS_LOOKS,
+  Text,
+} from '../../../components';
+import { productOfItem } from '../../../components/orders/OrderLines';
+import { useOnline } from '../../../hooks/connection';
+import { useHistory } from '../../../hooks/reservations';
+import { radius, space } from '../../../theme';
+
+const LiveOrder = ({ order }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const headline = t(`orders.headline.${order.status}`);
+  return (
+    <ListRow
+      {...STATUS_LOOKS[order.status]}
+      label={t('orders.last.track', { code: order.code, status: headline })}
+      title={headline}
+      subtitle={`${t('orders.slot', order.slot)} · ${formatCents(order.totalCents)}`}
+      onPress={() =>
+        navigation.navigate('Reservation', { reservationId: order.id })
+      }
+    />
+  );
+};
+
+const PastOrder = ({ order }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useOnline();
+  const [first, ...others] = order.items;
+  return (
+    <Card style={styles.card}>
+      <Row wrap gap={space.md}>
+        <ProductArt
+          product={productOfItem(first)}
+          size={44}
+          style={styles.art}
+        />
+        <View style={styles.words}>
+          <Text variant="caption" color="muted">
+            {t('orders.last.title')}
+          </Text>
+          <Text variant="strong" numberOfLines={2}>
+            {others.length > 0
+              ? t('orders.more', {
+                  names: first.nameSnapshot,
+                  count: others.length,
+                })
+              : first.nameSnapshot}
+          </Text>
+        </View>
+        <Button
+          small
+          label={t('orders.last.again')}
+          disabled={!isOnline}
+          style={styles.again}
+          onPress={() =>
+            navigation.navigate('Reorder', { reservationId: order.id })
+          }
+        />
+      </Row>
+    </Card>
+  );
+};
+
+/** The next delivery's live status, and the last order to repeat. Nothing for a new customer. */
+const LastOrderCard = () => {
+  const orders = useHistory().data?.items ?? [];
+  const live = orders.find(order => isOpen(order.status));
+  const past =
+    orders.find(order => order.status === 'completed') ??
+    orders.find(order => !isOpen(order.status));
+  return (
+    <>
+      {live && <LiveOrder order={live} />}
+      {past && <PastOrder order={past} />}
+    </>
+  );
+};
+
+export default LastOrderCard;
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  art: { borderRadius: radius.tile },
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: 90 },
+  again: { flexGrow: 1 },
+});
