@@ -1,5 +1,6 @@
 // StoreMap and ZoomViewer are imported by their own paths, so that their libraries load only where used.
 export { default as Button } from './Button';
+export { default as CameraNotice } from './CameraNotice';
 export { default as Card } from './Card';
 export { default as Chip } from './Chip';
 export { default as ChipRow } from './ChipRow';
@@ -18,6 +19,7 @@ export { default as ListRow } from './ListRow';
 export { default as Meter } from './Meter';
 export { default as Notice } from './Notice';
 export { default as Pill } from './Pill';
+export { default as PrivatePhoto } from './PrivatePhoto';
 export { default as ProgressSteps } from './ProgressSteps';
 export { default as QueryState } from './QueryState';
 export { default as Row } from './Row';

@@ -11,6 +11,16 @@ import { useOnline } from './connection';
 // A notification refreshes every query but these, by the key's first part.
 const NEVER_AFFECTED = ['health', 'state', 'places', 'menu'];
 
+const AFFECTED = {
+  predicate: query => !NEVER_AFFECTED.includes(query.queryKey[0]),
+};
+
+/** A function that refetches what a notification would, for a change made here. */
+export function useRefreshAccountData() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries(AFFECTED);
+}
+
 const PROFILE_SCREENS = {
   id: 'IdCapture',
   id_expiring: 'IdCapture',
@@ -41,11 +51,10 @@ function useFeed(userId) {
       return undefined;
     }
     let timer;
-    const predicate = query => !NEVER_AFFECTED.includes(query.queryKey[0]);
     // A catch-up brings many at once, and one refresh serves them all.
     const refresh = () => {
       clearTimeout(timer);
-      timer = setTimeout(() => queryClient.invalidateQueries({ predicate }));
+      timer = setTimeout(() => queryClient.invalidateQueries(AFFECTED));
     };
     const stops = [
       PushService.onMessage(refresh),

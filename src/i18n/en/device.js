@@ -1,5 +1,23 @@
 export default {
   notificationChannel: 'Orders and account',
+  camera: {
+    denied: {
+      title: 'The camera is switched off',
+      message:
+        'This photo has to be taken in the app. Allow the camera in your settings, then come back.',
+    },
+    failed: {
+      title: "That didn't give a photo",
+      message:
+        "The camera didn't open, or the file isn't a picture. Try again with a JPEG or PNG photo.",
+    },
+    settings: 'Open settings',
+  },
+  photo: {
+    enlarge: 'Enlarge: {{label}}',
+    reload: 'Load again: {{label}}',
+    failed: "Didn't load. Tap to try again.",
+  },
   date: {
     choose: 'Choose a date',
     done: 'Done',

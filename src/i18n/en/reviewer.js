@@ -1,1 +1,4 @@
-export default {};
+import dispatch from './reviewer/dispatch';
+import review from './reviewer/review';
+
+export default { review, dispatch };

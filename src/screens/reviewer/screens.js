@@ -1,1 +1,4 @@
-export default {};
+import dispatch from './dispatch/screens';
+import review from './review/screens';
+
+export default { ...review, ...dispatch };

@@ -1,0 +1,47 @@
+import { appendPhoto } from '../services/camera';
+import { api } from './client';
+import { ApiError } from './errors';
+
+export const STALL_MS = 15_000;
+// The last bytes sit in buffers, and then the server reads the photos.
+export const ANSWER_MS = 45_000;
+
+/**
+ * Posts `photos` and text `fields` as a multipart form, and tells `onProgress`
+ * the share sent. However slow, it times out only when it stops moving.
+ */
+export async function uploadPhotos(path, { photos, fields = {} }, onProgress) {
+  const form = new FormData();
+  Object.entries(fields).forEach(
+    ([name, value]) => value && form.append(name, value),
+  );
+  Object.entries(photos).forEach(([name, photo]) =>
+    appendPhoto(form, name, photo),
+  );
+
+  const stall = new AbortController();
+  let timer;
+  const allow = ms => {
+    clearTimeout(timer);
+    timer = setTimeout(() => stall.abort(), ms);
+  };
+  allow(STALL_MS);
+  try {
+    return await api.post(path, form, {
+      timeout: 0,
+      signal: stall.signal,
+      // Otherwise axios labels a phone's form as URL-encoded, which Android refuses.
+      headers: { 'Content-Type': 'multipart/form-data' },
+      onUploadProgress({ progress = 0 }) {
+        allow(progress < 1 ? STALL_MS : ANSWER_MS);
+        onProgress(progress);
+      },
+    });
+  } catch (error) {
+    throw stall.signal.aborted
+      ? new ApiError({ code: 'timeout', message: 'The upload stalled.' })
+      : error;
+  } finally {
+    clearTimeout(timer);
+  }
+}

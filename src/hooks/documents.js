@@ -1,0 +1,62 @@
+// A customer's own IDs and medical cards.
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { documentStanding } from '../../rules/documentStanding.js';
+import { api } from '../api/client';
+import { uploadPhotos } from '../api/uploads';
+import { useUser } from './account';
+import { useHealth } from './connection';
+import { useRefreshAccountData } from './notifications';
+
+function useDocuments(path, options) {
+  return useQuery({
+    queryKey: ['documents', path],
+    queryFn: ({ signal }) => api.get(path, { signal }),
+    select: ({ items }) => ({
+      approved: items.find(({ status }) => status === 'approved'),
+      pending: items.find(({ status }) => status === 'pending'),
+      refused: items.find(({ status }) =>
+        ['rejected', 'revoked'].includes(status),
+      ),
+    }),
+    ...options,
+  });
+}
+
+/** Each is a query whose `data` is `{ approved, pending, refused }`, any of them absent. */
+export const useIds = options => useDocuments('/id-submissions', options);
+export const useCards = options => useDocuments('/medical-cards', options);
+
+/** 'none', 'pending', 'rejected', 'valid', 'expiring' or 'expired'. It works offline. */
+export function useIdStanding() {
+  const { verifyStatus, idExpiresOn } = useUser();
+  const today = useHealth().data?.today;
+  return verifyStatus === 'approved'
+    ? documentStanding(idExpiresOn, today)
+    : verifyStatus;
+}
+
+// A document decides the program, the limits, the menus and the open orders.
+const useChange = mutationFn =>
+  useMutation({ mutationFn, onSuccess: useRefreshAccountData() });
+
+/** Takes `{ photos, fields }`. `progress` runs from 0 to 1. */
+function useUpload(path) {
+  const [progress, setProgress] = useState(0);
+  const mutation = useChange(upload => {
+    setProgress(0);
+    return uploadPhotos(path, upload, setProgress);
+  });
+  return { ...mutation, progress };
+}
+
+export const useSendId = () => useUpload('/id-submissions');
+export const useSendCard = () => useUpload('/medical-cards');
+
+/** Takes `{ legalName, dob }`. */
+export const useCorrectIdentity = () =>
+  useChange(details => api.patch('/me/identity', details));
+
+/** Takes the card's id. */
+export const useRemoveCard = () =>
+  useChange(id => api.delete(`/medical-cards/${id}`));
