@@ -35,10 +35,17 @@ const within = (date, min = date, max = date) => {
  * A calendar date. `value`, `min`, `max` and what `onChange` gets are
  * YYYY-MM-DD text. `label` names it to screen readers; Field draws the label.
  */
-const DateField = ({ label, value, onChange, min, max }) => {
+const DateField = ({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  startsOpen = false,
+}) => {
   const { t } = useTranslation();
   const palette = usePalette();
-  const [isOpen, setOpen] = useState(false);
+  const [isOpen, setOpen] = useState(startsOpen);
   const text = value ? formatDate(value) : t('device.date.choose');
   const pickerDate = within(value || toCalendarDate(new Date()), min, max);
 

@@ -1,28 +1,28 @@
-import { createSelector, createSlice, nanoid } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { confirmRefused, confirmSent, keyUsed } from './checkout';
 
 /**
  * One store's cart. A line is `{ product, qty, flag? }`, where `product` is a
  * snapshot and `flag` is `{ reason, ... }`. This slice sets the reasons
- * `reduced` and `sold_out`, each with `wanted`. A flagged line may have qty 0:
- * it stays to explain itself, and is not ordered.
+ * `reduced`, `sold_out` and `over_limit`, each with `wanted`, and `repriced`
+ * with `wasCents`. A flagged line may have qty 0: it stays to explain itself,
+ * and is not ordered.
  *
- * `checkout.key` is the idempotency key. It is made with the cart, so it is on
- * disk long before Confirm, and it lasts until the cart is emptied or replaced.
+ * `isSent` marks the cart that a Confirm was sent for.
  */
 const emptyCart = {
   dispensaryId: null,
   storeName: null,
   lines: [],
-  checkout: null,
+  slotStart: null,
+  isSent: false,
 };
 
-const withKey = payload => ({ payload, meta: { key: nanoid() } });
-
-const newCart = ({ payload: { dispensaryId, storeName }, meta }) => ({
+const newCart = ({ dispensaryId, storeName }) => ({
+  ...emptyCart,
   dispensaryId,
   storeName,
   lines: [],
-  checkout: { key: meta.key },
 });
 
 const lineOf = (cart, productId) =>
@@ -53,18 +53,42 @@ function removeLine(cart, productId) {
 }
 
 /** Edits this store's cart, or a new one, and never another store's. */
-const editing = edit => ({
-  prepare: withKey,
-  reducer(state, action) {
+const editing =
+  edit =>
+  (state, { payload }) => {
     if (state.lines.length === 0) {
-      Object.assign(state, newCart(action));
+      Object.assign(state, newCart(payload));
     }
-    if (state.dispensaryId === action.payload.dispensaryId) {
-      edit(state, action.payload);
+    if (state.dispensaryId === payload.dispensaryId) {
+      edit(state, payload);
     }
     forgetIfEmpty(state);
-  },
-});
+  };
+
+function refreshLine(line, product) {
+  const wasCents = line.flag?.wasCents ?? line.product.priceCents;
+  if (
+    product.priceCents !== undefined &&
+    product.priceCents !== line.product.priceCents
+  ) {
+    line.flag =
+      product.priceCents === wasCents
+        ? undefined
+        : { reason: 'repriced', wasCents };
+  }
+  Object.assign(line.product, product);
+}
+
+/** What was added after the Confirm was sent stays, for another order. */
+function removeReserved(cart, { items }) {
+  cart.lines = cart.lines
+    .map(({ product, qty }) => ({
+      product,
+      qty: qty - (items.find(item => item.productId === product.id)?.qty ?? 0),
+    }))
+    .filter(line => line.qty > 0);
+  forgetIfEmpty(cart);
+}
 
 function forgetIfEmpty(cart) {
   if (cart.lines.length === 0) {
@@ -90,14 +114,23 @@ const slice = createSlice({
       lines.forEach(line => mergeLine(cart, line)),
     ),
     /** `{ dispensaryId, storeName, lines }`, in place of what is there. */
-    cartReplaced: {
-      prepare: withKey,
-      reducer(_state, action) {
-        const cart = newCart(action);
-        action.payload.lines.forEach(line => mergeLine(cart, line));
-        forgetIfEmpty(cart);
-        return cart;
-      },
+    cartReplaced(_state, { payload }) {
+      const cart = newCart(payload);
+      payload.lines.forEach(line => mergeLine(cart, line));
+      forgetIfEmpty(cart);
+      return cart;
+    },
+    /** `{ quantities: [{ productId, qty }], reason }`; 0 removes the line. */
+    linesReduced(state, { payload: { quantities, reason } }) {
+      quantities.forEach(({ productId, qty }) => {
+        const line = lineOf(state, productId);
+        if (qty === 0) {
+          removeLine(state, productId);
+        } else if (qty < line?.qty) {
+          Object.assign(line, { qty, flag: { reason, wanted: line.qty } });
+        }
+      });
+      forgetIfEmpty(state);
     },
     lineRemoved(state, { payload: productId }) {
       removeLine(state, productId);
@@ -108,18 +141,29 @@ const slice = createSlice({
       products.forEach(product => {
         const line = lineOf(state, product.id);
         if (line) {
-          Object.assign(line.product, product);
+          refreshLine(line, product);
         }
       });
     },
-    /** Choices that a retry after a restart must repeat, such as the slot. */
-    checkoutChanged(state, { payload: choices }) {
-      if (state.checkout) {
-        Object.assign(state.checkout, choices);
-      }
+    slotChosen(state, { payload: slotStart }) {
+      state.slotStart = slotStart;
     },
     cartCleared: () => emptyCart,
   },
+  extraReducers: builder =>
+    builder
+      .addCase(confirmSent, (state, { payload }) => {
+        state.isSent ||= payload.fromCart;
+      })
+      .addCase(confirmRefused, state => {
+        state.isSent = false;
+      })
+      .addCase(keyUsed, (state, { payload: reservation }) => {
+        if (state.isSent && reservation) {
+          removeReserved(state, reservation);
+        }
+        state.isSent = false;
+      }),
 });
 
 export const {
@@ -128,7 +172,8 @@ export const {
   cartReplaced,
   lineRemoved,
   productsRefreshed,
-  checkoutChanged,
+  linesReduced,
+  slotChosen,
   cartCleared,
 } = slice.actions;
 

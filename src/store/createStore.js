@@ -2,6 +2,7 @@ import storage from '@react-native-async-storage/async-storage';
 import { combineReducers, configureStore, isAnyOf } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import cart from './cart';
+import checkout from './checkout';
 import clock from './clock';
 import { versioning } from './migrations';
 import offlineIndex from './offlineIndex';
@@ -12,6 +13,7 @@ import session, { signedIn, signedOut } from './session';
 const slices = combineReducers({
   session,
   cart,
+  checkout,
   preferences,
   offlineIndex,
   outbox,
@@ -21,6 +23,7 @@ const slices = combineReducers({
 const SAVED = [
   'session',
   'cart',
+  'checkout',
   'preferences',
   'offlineIndex',
   'outbox',

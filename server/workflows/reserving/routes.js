@@ -4,6 +4,7 @@ import {
   quoteRequestSchema,
   reservationRequestSchema,
 } from '../../../rules/schemas/reservations.js';
+import { findOrderByKey } from '../../modules/reservations/index.js';
 import { presentOrder } from '../orders/presenting.js';
 import { actionOnOrder, reservationSchema } from '../orders/schemas.js';
 import { confirm } from './confirming.js';
@@ -12,6 +13,7 @@ import { changeSlot } from './rescheduling.js';
 import { quoteSchema } from './schemas.js';
 
 const access = ['customer'];
+const idempotencyKey = requiredText(200, 'Give a key.');
 
 export function reservingRoutes(app, context) {
   app.post(
@@ -36,7 +38,7 @@ export function reservingRoutes(app, context) {
         description:
           'Sending the same Idempotency-Key again gives the same reservation.',
         headers: z.looseObject({
-          'idempotency-key': requiredText(200, 'Give a key.').optional(),
+          'idempotency-key': idempotencyKey.optional(),
         }),
         body: reservationRequestSchema,
         response: { 201: reservationSchema },
@@ -50,6 +52,25 @@ export function reservingRoutes(app, context) {
         headers['idempotency-key'],
       );
       return reply.code(201).send(presentOrder(context, order));
+    },
+  );
+
+  app.get(
+    '/checkouts/:key',
+    {
+      config: { access },
+      schema: {
+        summary:
+          'The reservation that your Idempotency-Key made, if it made one',
+        params: z.object({ key: idempotencyKey }),
+        response: {
+          200: z.object({ reservation: reservationSchema.nullable() }),
+        },
+      },
+    },
+    async ({ user, params }) => {
+      const order = await findOrderByKey(context.db, user.id, params.key);
+      return { reservation: order ? presentOrder(context, order) : null };
     },
   );
 

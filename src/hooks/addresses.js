@@ -1,0 +1,85 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { api } from '../api/client';
+import { addressChosen, selectPreferences } from '../store/preferences';
+
+const ADDRESSES_KEY = ['addresses'];
+const TYPING_PAUSE_MS = 200;
+const SHORTEST_SEARCH = 3;
+
+/** A query whose `data` is the saved addresses, the default first. */
+export const useAddresses = () =>
+  useQuery({
+    queryKey: ADDRESSES_KEY,
+    queryFn: ({ signal }) => api.get('/addresses', { signal }),
+    select: list => list.items,
+    meta: { keepOffline: true },
+  });
+
+/**
+ * `address` is the chosen one, or else the default, and undefined while there is
+ * none. `choose` takes an address's id. `query` is that of useAddresses.
+ */
+export function useDeliveryAddress() {
+  const dispatch = useDispatch();
+  const query = useAddresses();
+  const { addressId } = useSelector(selectPreferences);
+  return {
+    query,
+    address: query.data?.find(({ id }) => id === addressId) ?? query.data?.[0],
+    choose: id => dispatch(addressChosen(id)),
+  };
+}
+
+/**
+ * A query whose `data` is the places that fit `text`, with `areas` towns and ZIPs too.
+ * `isActive` is false while the text is too short, and `isCurrent` while `data` is for older text.
+ */
+export function usePlaces(text, { areas = false } = {}) {
+  const typed = text.trim();
+  const [q, setQ] = useState(typed);
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+
+  const query = useQuery({
+    queryKey: ['places', q, areas],
+    queryFn: ({ signal }) =>
+      api.get('/places', { params: { q, areas }, signal }),
+    select: list => list.items,
+    enabled: q.length >= SHORTEST_SEARCH,
+    placeholderData: keepPreviousData,
+  });
+  const isActive = typed.length >= SHORTEST_SEARCH;
+  return {
+    ...query,
+    data: isActive ? query.data : [],
+    isActive,
+    isCurrent: q === typed && query.isSuccess && !query.isPlaceholderData,
+  };
+}
+
+function useAddressChange(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ADDRESSES_KEY }),
+  });
+}
+
+/** Takes a new address, or with `id` the changes to a saved one. */
+export const useSaveAddress = () =>
+  useAddressChange(({ id, ...body }) =>
+    id ? api.patch(`/addresses/${id}`, body) : api.post('/addresses', body),
+  );
+
+/** Takes an address's id. */
+export const useDeleteAddress = () =>
+  useAddressChange(id => api.delete(`/addresses/${id}`));

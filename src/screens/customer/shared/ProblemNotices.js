@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatDate } from '../../../../rules/calendar.js';
+import { formatCents, formatGrams } from '../../../../rules/money.js';
+import { Button, Notice, Row } from '../../../components';
+import { space, usePalette } from '../../../theme';
+
+const TONES = { id_pending: 'warning', price_changed: 'warning' };
+const ICONS = { id_pending: 'clock-outline' };
+
+function waysOut(problem, { navigate, ...on }) {
+  const { lines, fitting, nextSlot } = problem;
+  const open = (name, ...route) => [name, () => navigate(...route)];
+  const change = (name, quantities) =>
+    on.onQuantities && [name, () => on.onQuantities(quantities, problem.code)];
+  const remove = () =>
+    change(
+      'remove',
+      lines.map(({ productId }) => ({ productId, qty: 0 })),
+    );
+  const takeSlot = nextSlot &&
+    on.onSlot && ['takeSlot', () => on.onSlot(nextSlot)];
+  const findStore = open('findStore', 'HomeTab', { screen: 'Home' });
+
+  const byCode = {
+    id_pending: () => [open('seeId', 'IdCapture')],
+    id_required: () => [open('verifyId', 'IdCapture')],
+    id_expired: () => [open('renewId', 'IdCapture')],
+    medical_only: () => [remove(), open('addCard', 'MedicalCard')],
+    store_unavailable: () => [findStore],
+    outside_delivery_area: () => [
+      on.onChangeAddress && ['changeAddress', on.onChangeAddress],
+      open('findDelivering', 'HomeTab', {
+        screen: 'Home',
+        params: { deliversToMe: true },
+      }),
+    ],
+    slot_unavailable: () => [takeSlot || findStore],
+    amount_unknown: () => [remove()],
+    over_limit: () => [
+      fitting.some(line => line.qty > 0) && change('fit', fitting),
+      takeSlot || open('seeLimit', 'Allotment'),
+    ],
+    too_many_open: () => [open('seeOrders', 'OrdersTab', { screen: 'Orders' })],
+    slot_full: () => [takeSlot || findStore],
+    out_of_stock: () => [
+      change(
+        lines.some(line => line.stock > 0) ? 'reduce' : 'remove',
+        lines.map(({ productId, stock }) => ({ productId, qty: stock })),
+      ),
+    ],
+    price_changed: () => [
+      on.onAcceptPrice && [
+        'acceptPrice',
+        () => on.onAcceptPrice(problem.totalCents),
+      ],
+    ],
+  };
+  return byCode[problem.code]().filter(Boolean);
+}
+
+function figuresOf(problem, quote, t) {
+  const { lines = [], nextSlot, idExpiresOn, totalCents, overG } = problem;
+  const nameOf = ({ productId }) =>
+    quote?.lines.find(line => line.productId === productId)?.product.name ??
+    t('checkout.problems.anItem');
+  const stockOf = line =>
+    t(`checkout.problems.${line.stock > 0 ? 'left' : 'soldOut'}`, {
+      name: nameOf(line),
+      stock: line.stock,
+    });
+  return {
+    ...nextSlot,
+    count: lines.length,
+    names: lines.map(nameOf).join(', '),
+    stocks: lines.map(stockOf).join(' '),
+    maxOpen: problem.maxOpen,
+    expiry: idExpiresOn && formatDate(idExpiresOn),
+    total: totalCents && formatCents(totalCents),
+    over: overG && formatGrams(overG),
+  };
+}
+
+/**
+ * `problems` (by default the `quote`'s) in words, each with its ways out. Those that change the
+ * order appear when their handler is given: `onQuantities([{ productId, qty }], code)`,
+ * `onSlot(slot)`, `onChangeAddress()` and `onAcceptPrice(totalCents)`.
+ */
+const ProblemNotices = ({
+  quote,
+  problems = quote.problems,
+  disabled,
+  ...handlers
+}) => {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const ground = { backgroundColor: usePalette().surface };
+  return problems.map(problem => {
+    const { code } = problem;
+    const figures = figuresOf(problem, quote, t);
+    return (
+      <Notice
+        key={code}
+        tone={TONES[code] ?? 'error'}
+        icon={ICONS[code]}
+        title={t(`checkout.problems.${code}.title`)}
+        message={t(`checkout.problems.${code}.message`, figures)}
+      >
+        <Row wrap style={styles.ways}>
+          {waysOut(problem, { navigate, ...handlers }).map(([name, act]) => (
+            <Button
+              key={name}
+              small
+              kind="secondary"
+              label={t(`checkout.waysOut.${name}`, figures)}
+              disabled={disabled}
+              onPress={act}
+              style={ground}
+            />
+          ))}
+        </Row>
+      </Notice>
+    );
+  });
+};
+
+export default ProblemNotices;
+
+const styles = StyleSheet.create({ ways: { marginTop: space.sm } });

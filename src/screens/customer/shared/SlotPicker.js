@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { addDays } from '../../../../rules/calendar.js';
+import {
+  Chip,
+  ChipRow,
+  IconButton,
+  Notice,
+  QueryState,
+  Row,
+  Text,
+} from '../../../components';
+import DateField from '../../../components/DateField';
+import { useSlots } from '../../../hooks/checkout';
+import { useHealth } from '../../../hooks/connection';
+import { space } from '../../../theme';
+
+const SLOT_WIDTH = 96;
+
+const Slots = ({ slots, value, onChange, disabled }) => {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const health = useHealth().data;
+  const [hasCalendar, setHasCalendar] = useState(false);
+  // A day that is only being looked at gives way when the slot changes.
+  const [browsed, setBrowsed] = useState(null);
+
+  const chosen = slots.find(slot => slot.start === value);
+  const date =
+    browsed && browsed.value === value
+      ? browsed.date
+      : (chosen ?? slots[0]).date;
+  const browse = next => next && setBrowsed({ date: next, value });
+
+  const nearDays = health && {
+    [health.today]: t('checkout.slots.today'),
+    [addDays(health.today, 1)]: t('checkout.slots.tomorrow'),
+  };
+  const days = slots
+    .filter((slot, at) => slot.date !== slots[at - 1]?.date)
+    .map(slot => ({
+      value: slot.date,
+      label: nearDays?.[slot.date] ?? slot.dayLabel,
+    }));
+  const ofDay = slots.filter(slot => slot.date === date);
+  const width = { flexBasis: SLOT_WIDTH * fontScale };
+
+  return (
+    <View style={styles.picker}>
+      <Row>
+        <IconButton
+          icon="calendar-month-outline"
+          kind={hasCalendar ? 'primary' : 'secondary'}
+          label={t('checkout.slots.calendar')}
+          aria-expanded={hasCalendar}
+          onPress={() => setHasCalendar(!hasCalendar)}
+        />
+        <ChipRow
+          label={t('checkout.slots.days')}
+          options={days}
+          value={date}
+          onChange={browse}
+          style={styles.days}
+        />
+      </Row>
+      {hasCalendar && (
+        <DateField
+          startsOpen
+          label={t('checkout.slots.date')}
+          value={date}
+          min={slots[0].date}
+          max={slots.at(-1).date}
+          onChange={browse}
+        />
+      )}
+      {ofDay.length === 0 ? (
+        <Notice tone="neutral" message={t('checkout.slots.noneThatDay')} />
+      ) : (
+        <Row wrap role="radiogroup" aria-label={t('checkout.slots.times')}>
+          {ofDay.map(slot => (
+            <Chip
+              key={slot.start}
+              role="radio"
+              label={
+                slot.full ? t('checkout.slots.full', slot) : slot.timeLabel
+              }
+              selected={slot === chosen}
+              disabled={disabled || slot.full}
+              onPress={() => onChange(slot)}
+              style={[styles.slot, width]}
+            />
+          ))}
+        </Row>
+      )}
+      {health && (
+        <Text variant="caption" color="muted">
+          {t('checkout.slots.zone', { state: health.stateName })}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+/** A store's slots by day. `value` is a slot's `start`, and `onChange` gets the whole slot. */
+const SlotPicker = ({ storeId, ...props }) => {
+  const { t } = useTranslation();
+  return (
+    <QueryState query={useSlots(storeId)} rows={2}>
+      {slots =>
+        slots.length === 0 ? (
+          <Notice tone="warning" message={t('checkout.slots.none')} />
+        ) : (
+          <Slots slots={slots} {...props} />
+        )
+      }
+    </QueryState>
+  );
+};
+
+export default SlotPicker;
+
+const styles = StyleSheet.create({
+  picker: { gap: space.md },
+  days: { flex: 1, marginLeft: 0 },
+  slot: { flexGrow: 1, paddingHorizontal: space.xs },
+});
