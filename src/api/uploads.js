@@ -30,8 +30,6 @@ export async function uploadPhotos(path, { photos, fields = {} }, onProgress) {
     return await api.post(path, form, {
       timeout: 0,
       signal: stall.signal,
-      // Otherwise axios labels a phone's form as URL-encoded, which Android refuses.
-      headers: { 'Content-Type': 'multipart/form-data' },
       onUploadProgress({ progress = 0 }) {
         allow(progress < 1 ? STALL_MS : ANSWER_MS);
         onProgress(progress);

@@ -1,4 +1,5 @@
 import { Linking, Platform } from 'react-native';
+import { FileSystem } from 'react-native-file-access';
 import { launchCamera } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { PHOTO_MAX_SIDE, PHOTO_QUALITY } from './photoSize';
@@ -37,6 +38,9 @@ export const takePhoto = async ({ facing = 'back' } = {}) => {
 /** Adds a taken photo to an upload as the file part `name`. */
 export const appendPhoto = (formData, name, { uri }) =>
   formData.append(name, { uri, name: `${name}.jpg`, type: 'image/jpeg' });
+
+/** Deletes a taken photo's file. The system may have cleared it already. */
+export const discardPhoto = ({ uri }) => FileSystem.unlink(uri).catch(() => {});
 
 /** Opens this app's page in the phone's settings. */
 export const openSettings = () => Linking.openSettings();

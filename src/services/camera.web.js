@@ -60,5 +60,8 @@ export const appendPhoto = (formData, name, { uri }) => {
   );
 };
 
+/** Here a photo is only ever in memory. */
+export const discardPhoto = async () => {};
+
 /** A page cannot open the browser's settings, and needs no permission here. */
 export const openSettings = async () => {};

@@ -18,6 +18,7 @@ jest.mock('@react-native-community/geolocation', () =>
 );
 jest.mock('@react-native-community/netinfo', () => mockLibrary('netInfo'));
 jest.mock('react-native-device-info', () => mockLibrary('deviceInfo'));
+jest.mock('react-native-file-access', () => mockLibrary('fileAccess'));
 jest.mock('react-native-image-picker', () => mockLibrary('imagePicker'));
 jest.mock('react-native-keychain', () => mockLibrary('keychain'));
 jest.mock('react-native-linear-gradient', () => mockLibrary('linearGradient'));

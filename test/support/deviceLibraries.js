@@ -74,6 +74,10 @@ export const permissions = {
   request: async name => (prompt(name) ? 'granted' : 'blocked'),
 };
 
+export const fileAccess = {
+  FileSystem: { unlink: async uri => phone.files.delete(uri) },
+};
+
 export const imagePicker = {
   launchCamera: async options => {
     phone.cameraLaunches.push(options);
@@ -81,7 +85,7 @@ export const imagePicker = {
     if (!bytes) {
       return { didCancel: true };
     }
-    const uri = `file:///cache/photo-${phone.files.size}.jpg`;
+    const uri = `file:///cache/photo-${phone.cameraLaunches.length}.jpg`;
     phone.files.set(uri, bytes);
     return { assets: [{ uri, type: 'image/jpeg', fileSize: bytes.length }] };
   },
