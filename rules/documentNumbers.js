@@ -8,7 +8,9 @@ export const plainNumber = number =>
     .replace(/[\s!-/:-@[-`{-~\u2010-\u2015]/g, '');
 
 /** The last four characters, and never more than half of the number. */
-export function maskNumber(number) {
+export function numberEnding(number) {
   const shown = Math.min(SHOWN, Math.floor(number.length / 2));
-  return `••••${number.slice(number.length - shown)}`;
+  return number.slice(number.length - shown);
 }
+
+export const maskNumber = number => `••••${numberEnding(number)}`;

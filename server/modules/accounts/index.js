@@ -1,3 +1,4 @@
+export { requireAdult } from './adults.js';
 export {
   CODE_MINUTES,
   forgetResetCode,

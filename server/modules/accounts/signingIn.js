@@ -1,8 +1,8 @@
-import { ageOn, isBirthDate } from '../../../rules/age.js';
 import { HOUR } from '../../platform/clock.js';
 import { transact } from '../../platform/database.js';
 import { spendAttempt } from '../../platform/rateLimit.js';
 import { Refusal } from '../../platform/refusal.js';
+import { requireAdult } from './adults.js';
 import { guessPassword, hashPassword } from './passwords.js';
 import { findUserByEmail, insertUser, lockUser, presentUser } from './users.js';
 
@@ -16,24 +16,15 @@ export async function signUp(
   { password, registryNumber, ...details },
   ip,
 ) {
-  const { clock, profile, vault } = context;
-  if (!isBirthDate(details.dob, clock.today())) {
-    const message = 'That is not a date of birth.';
-    throw new Refusal(422, 'invalid', message, { fields: { dob: message } });
-  }
-  if (ageOn(details.dob, clock.today()) < profile.minimumAge) {
-    throw new Refusal(
-      422,
-      'under_age',
-      `You must be ${profile.minimumAge} or older.`,
-    );
-  }
+  requireAdult(context, details.dob);
   await spendAttempt(context, SIGN_UPS_PER_ADDRESS, ip);
   const user = await insertUser(context, {
     ...details,
     role: 'customer',
     passwordHash: await hashPassword(password),
-    registryNumberSealed: registryNumber ? vault.seal(registryNumber) : null,
+    registryNumberSealed: registryNumber
+      ? context.vault.seal(registryNumber)
+      : null,
   });
   return {
     token: await context.sessions.start(context.db, user),

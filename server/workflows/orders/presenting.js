@@ -1,5 +1,6 @@
 // What each role may see of an order.
 import { addDays } from '../../../rules/calendar.js';
+import { numberEnding } from '../../../rules/documentNumbers.js';
 import { gramsOf } from '../../../rules/limits.js';
 import { slotAt } from '../../../rules/slots.js';
 import { standingOn } from '../../../rules/standing.js';
@@ -90,7 +91,7 @@ async function doorFacts(context, order, customer) {
     tomorrowStartsAt: isoOf(clock.startOf(addDays(clock.today(), 1))),
     minimumAge: profile.minimumAge,
     registryNumberEnding: card
-      ? registryNumberOf(context, card).slice(-4)
+      ? numberEnding(registryNumberOf(context, card))
       : null,
   };
 }

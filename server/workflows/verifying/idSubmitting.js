@@ -1,7 +1,10 @@
-import { ageOn, isBirthDate } from '../../../rules/age.js';
 import { isSameName } from '../../../rules/names.js';
 import { foldText } from '../../../rules/searchText.js';
-import { lockCaller, updateUser } from '../../modules/accounts/index.js';
+import {
+  lockCaller,
+  requireAdult,
+  updateUser,
+} from '../../modules/accounts/index.js';
 import {
   barcodeColumns,
   idSubmissions,
@@ -18,20 +21,6 @@ const identityColumns = ({ legalName, dob }) => ({
   dob,
   searchName: foldText(legalName),
 });
-
-function requireAdult({ clock, profile }, dob) {
-  if (!isBirthDate(dob, clock.today())) {
-    const message = 'That is not a date of birth.';
-    throw new Refusal(422, 'invalid', message, { fields: { dob: message } });
-  }
-  if (ageOn(dob, clock.today()) < profile.minimumAge) {
-    throw new Refusal(
-      422,
-      'under_age',
-      `You must be ${profile.minimumAge} or older.`,
-    );
-  }
-}
 
 /** A card that was approved for one name must not pass to another unseen. */
 async function reopenCard(trx, context, userId) {
