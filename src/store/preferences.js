@@ -12,7 +12,7 @@ const slice = createSlice({
       state.addressId = addressId;
       state.area = null;
     },
-    /** A typed address, town or ZIP to browse from: `{ line, lat, lng }`. */
+    /** Where to browse from: a typed `{ line, lat, lng }`, or `{ followsDevice }`. */
     areaChosen(state, { payload: area }) {
       state.addressId = null;
       state.area = area;

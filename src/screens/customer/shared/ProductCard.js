@@ -16,10 +16,10 @@ import { useOnline } from '../../../hooks/connection';
 import { selectQuantity } from '../../../store/cart';
 import { TOUCH_TARGET, radius, space } from '../../../theme';
 import { potencyText, sizeText, strainText } from './productText';
+import { FEW_LEFT, stockMark } from './stockMark';
 import { storeOf, useAddToCart } from './useAddToCart';
 
 const ART_HEIGHT = 120;
-const FEW_LEFT = 5;
 
 const QuickAdd = ({ product }) => {
   const { t } = useTranslation();
@@ -55,12 +55,7 @@ const ProductCard = ({
   const { name, stock } = product;
   const price = formatCents(product.priceCents);
   const marks = [
-    stock === 0 && { tone: 'neutral', label: t('browsing.stock.soldOut') },
-    stock > 0 &&
-      stock <= FEW_LEFT && {
-        tone: 'warning',
-        label: t('browsing.stock.few', { count: stock }),
-      },
+    stock <= FEW_LEFT && stockMark(product),
     product.medicalOnly && { tone: 'info', label: t('browsing.card.medical') },
     isBoughtBefore && { tone: 'success', label: t('browsing.card.bought') },
   ].filter(Boolean);

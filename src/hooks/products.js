@@ -1,0 +1,51 @@
+import {
+  keepPreviousData,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { api } from '../api/client';
+import { useMenu } from './menus';
+import { usePagedList } from './pagedList';
+
+const findIn = (menu, productId) =>
+  menu?.items.find(product => product.id === productId);
+
+/**
+ * A query whose `data` is the product, with `mayBeStale`. It is read from its
+ * store's live menu, so with `dispensaryId` it opens offline too.
+ */
+export function useProduct(productId, dispensaryId) {
+  const alone = useQuery({
+    queryKey: ['product', productId],
+    queryFn: ({ signal }) => api.get(`/products/${productId}`, { signal }),
+  });
+  const seen = useQueryClient()
+    .getQueriesData({ queryKey: ['menu'] })
+    .map(([, menu]) => findIn(menu, productId))
+    .find(Boolean);
+  const menu = useMenu(dispensaryId ?? (seen ?? alone.data)?.dispensaryId);
+  // A product that has left the menu stays readable, with nothing to sell.
+  const retired = alone.data && { ...alone.data, stock: 0 };
+  return {
+    ...alone,
+    data: menu.data ? (findIn(menu.data, productId) ?? retired) : alone.data,
+    mayBeStale: menu.mayBeStale,
+  };
+}
+
+/** A query whose `data.items` is the product at each store, cheapest first. */
+export const useOffers = productId =>
+  useQuery({
+    queryKey: ['offers', productId],
+    queryFn: ({ signal }) =>
+      api.get(`/products/${productId}/offers`, { signal }),
+  });
+
+/** Takes the parameters of `GET /products`. The last results stay while the next load. */
+export const useProductSearch = params =>
+  usePagedList({
+    queryKey: ['search'],
+    path: '/products',
+    params,
+    placeholderData: keepPreviousData,
+  });

@@ -1,0 +1,156 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  STORE_FILTERS,
+  nearestFirst,
+  storesPassing,
+} from '../../../../../rules/storeFinder.js';
+import { CATEGORIES } from '../../../../../rules/vocabulary.js';
+import {
+  CATEGORY_ICONS,
+  Card,
+  Chip,
+  ChipRow,
+  EmptyState,
+  QueryState,
+  Screen,
+  Section,
+  Text,
+} from '../../../../components';
+import { useOrigin } from '../../../../hooks/origin';
+import { useBuyAgain } from '../../../../hooks/reservations';
+import { useStanding } from '../../../../hooks/standing';
+import { useStores } from '../../../../hooks/stores';
+import { useStoreTime } from '../../../../hooks/storeTime';
+import BuyAgainRow from '../../shared/BuyAgainRow';
+import LastOrderCard from '../../shared/LastOrderCard';
+import VerificationBanner from '../../shared/VerificationBanner';
+import AreaPicker from './AreaPicker';
+import HomeHeader from './HomeHeader';
+import StoreCard from './StoreCard';
+
+// The nearest stores come before it, so that they show without scrolling.
+const BUY_AGAIN = { id: 'buyAgain' };
+const STORES_BEFORE_BUY_AGAIN = 2;
+
+const withBuyAgain = stores => [
+  ...stores.slice(0, STORES_BEFORE_BUY_AGAIN),
+  BUY_AGAIN,
+  ...stores.slice(STORES_BEFORE_BUY_AGAIN),
+];
+
+/** The store filters live in the route, so that other screens can set them. */
+const Home = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const query = useStores();
+  const { origin, failure } = useOrigin();
+  const lacksCard = useStanding()?.isPatient === false;
+  const hasBuyAgain = useBuyAgain().data?.items.length > 0;
+  const list = useRef();
+
+  const listed = query.data?.items;
+  const stores = useMemo(
+    () => nearestFirst(listed ?? [], origin),
+    [listed, origin],
+  );
+  const now = useStoreTime(stores);
+  const offered = STORE_FILTERS.filter(name => origin || name !== 'delivers');
+  const chosen = route.params?.filters;
+  const filters = offered.filter(name => chosen?.includes(name));
+  const shown = storesPassing(stores, filters, now);
+
+  const setFilters = names => navigation.setParams({ filters: names });
+  const toggle = name =>
+    setFilters(
+      filters.includes(name)
+        ? filters.filter(other => other !== name)
+        : [...filters, name],
+    );
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0 });
+  }, [chosen]);
+
+  const drawRow = ({ item }) =>
+    item === BUY_AGAIN ? (
+      <BuyAgainRow />
+    ) : (
+      <StoreCard
+        store={item}
+        now={now}
+        lacksCard={lacksCard}
+        onSeeOthers={() => setFilters(['delivers'])}
+      />
+    );
+  const emptiness =
+    stores.length === 0
+      ? {
+          title: t('browsing.home.noStores'),
+          message: t('browsing.home.noStoresMessage'),
+        }
+      : {
+          title: t('browsing.home.noMatch'),
+          message: t('browsing.home.noMatchMessage'),
+          action: {
+            label: t('browsing.home.clearFilters'),
+            onPress: () => setFilters([]),
+          },
+        };
+
+  return (
+    <Screen
+      header={<HomeHeader />}
+      scrollRef={list}
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      list={{
+        data:
+          hasBuyAgain && filters.length === 0 && shown.length > 0
+            ? withBuyAgain(shown)
+            : shown,
+        renderItem: drawRow,
+        initialNumToRender: 5,
+        ListEmptyComponent: (
+          <QueryState query={query}>
+            <EmptyState icon="storefront-outline" {...emptiness} />
+          </QueryState>
+        ),
+      }}
+    >
+      <ChipRow label={t('browsing.categories')}>
+        {CATEGORIES.map(category => (
+          <Chip
+            key={category}
+            icon={CATEGORY_ICONS[category]}
+            label={t(`common.category.${category}`)}
+            onPress={() => navigation.navigate('Search', { category })}
+          />
+        ))}
+      </ChipRow>
+      <VerificationBanner />
+      <LastOrderCard />
+      {!origin && failure && (
+        <Card>
+          <Text role="heading" aria-level={2} variant="heading">
+            {t('browsing.location.title')}
+          </Text>
+          <AreaPicker />
+        </Card>
+      )}
+      <Section title={t(`browsing.home.${origin ? 'nearby' : 'everywhere'}`)}>
+        <ChipRow label={t('browsing.home.filters')}>
+          {offered.map(name => (
+            <Chip
+              key={name}
+              label={t(`browsing.home.filter.${name}`)}
+              selected={filters.includes(name)}
+              onPress={() => toggle(name)}
+            />
+          ))}
+        </ChipRow>
+      </Section>
+    </Screen>
+  );
+};
+
+export default Home;

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatCents } from '../../../../../rules/money.js';
+import { Button, Row, Stepper, Text, toast } from '../../../../components';
+import { useOnline } from '../../../../hooks/connection';
+import { selectQuantity } from '../../../../store/cart';
+import { space } from '../../../../theme';
+import { storeOf, useAddToCart } from '../../shared/useAddToCart';
+import CartFooter from '../store/CartFooter';
+
+/** The stepper stops at the stock, less what is already in the cart. */
+const AddFooter = ({ product }) => {
+  const { t } = useTranslation();
+  const addLines = useAddToCart();
+  const isOnline = useOnline();
+  const inCart = useSelector(state => selectQuantity(state, product.id));
+  const [wanted, setWanted] = useState(1);
+  const room = product.stock - inCart;
+  const qty = Math.min(wanted, room);
+
+  const add = async () => {
+    if (await addLines(storeOf(product), [{ product, qty }])) {
+      setWanted(1);
+      toast.success(t('browsing.product.added'), product.name);
+    }
+  };
+
+  const cartNote = room > 0 ? 'inCart' : 'allInCart';
+  const note = isOnline ? inCart > 0 && cartNote : 'offline';
+  return (
+    <>
+      {note && (
+        <Text variant="label" color="muted" center>
+          {t(`browsing.product.${note}`, {
+            count: Math.min(inCart, product.stock),
+          })}
+        </Text>
+      )}
+      {room > 0 ? (
+        <Row wrap gap={space.md} style={styles.row}>
+          <Stepper
+            label={t('browsing.product.quantity')}
+            value={qty}
+            max={room}
+            disabled={!isOnline}
+            onChange={setWanted}
+            style={styles.stepper}
+          />
+          <Button
+            label={t('browsing.product.add', {
+              total: formatCents(qty * product.priceCents),
+            })}
+            aria-label={t('browsing.product.addLabel')}
+            disabled={!isOnline}
+            onPress={add}
+            style={styles.add}
+          />
+        </Row>
+      ) : (
+        <CartFooter />
+      )}
+    </>
+  );
+};
+
+export default AddFooter;
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  stepper: { alignSelf: 'center' },
+  add: { flexGrow: 1, paddingHorizontal: space.md },
+});

@@ -1,0 +1,162 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { formatCents } from '../../../../../rules/money.js';
+import { obstacleTo } from '../../../../../rules/reorder.js';
+import { seenFrom } from '../../../../../rules/storeFinder.js';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Header,
+  Pill,
+  QueryState,
+  Row,
+  Screen,
+  Text,
+  Touchable,
+  toast,
+} from '../../../../components';
+import { useNow } from '../../../../hooks/clock';
+import { useOnline } from '../../../../hooks/connection';
+import { useOrigin } from '../../../../hooks/origin';
+import { useOffers } from '../../../../hooks/products';
+import { useStanding } from '../../../../hooks/standing';
+import { useStores } from '../../../../hooks/stores';
+import { selectQuantity } from '../../../../store/cart';
+import { space } from '../../../../theme';
+import { joinFacts, sizeText } from '../../shared/productText';
+import { stockMark } from '../../shared/stockMark';
+import { storeOf, useAddToCart } from '../../shared/useAddToCart';
+import DeliveryLine from '../DeliveryLine';
+import { deliveryOf } from '../storeText';
+
+const Offer = ({ offer, delivery, canAdd, onPress }) => {
+  const { t } = useTranslation();
+  const addLines = useAddToCart();
+  const isOnline = useOnline();
+  const inCart = useSelector(state => selectQuantity(state, offer.id));
+  const unitPrice =
+    offer.unit &&
+    t('browsing.compare.unitPrice', {
+      price: formatCents(offer.unitPriceCents),
+      unit: offer.unit,
+    });
+  const add = async () => {
+    if (await addLines(storeOf(offer), [{ product: offer, qty: 1 }])) {
+      toast.success(t('browsing.product.added'), offer.dispensaryName);
+    }
+  };
+
+  return (
+    <Card>
+      <Touchable onPress={onPress} style={styles.summary}>
+        <Row spread gap={space.md} style={styles.top}>
+          <View style={styles.words}>
+            <Text variant="strong">{offer.dispensaryName}</Text>
+            <Text variant="caption" color="muted">
+              {joinFacts(sizeText(offer), unitPrice)}
+            </Text>
+          </View>
+          <Text variant="price" color="primary">
+            {formatCents(offer.priceCents)}
+          </Text>
+        </Row>
+        {delivery && <DeliveryLine delivery={delivery} />}
+      </Touchable>
+      <Row spread wrap>
+        <Row wrap gap={space.xs} style={styles.marks}>
+          <Pill {...stockMark(offer)} />
+          {offer.medicalOnly && (
+            <Pill tone="info" label={t('browsing.card.medical')} />
+          )}
+          {inCart > 0 && (
+            <Pill label={t('browsing.product.inCart', { count: inCart })} />
+          )}
+        </Row>
+        {canAdd && (
+          <Button
+            small
+            icon="plus"
+            label={t('browsing.compare.add')}
+            aria-label={t('browsing.compare.addFrom', {
+              store: offer.dispensaryName,
+            })}
+            disabled={!isOnline || inCart >= offer.stock}
+            onPress={add}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+};
+
+const Compare = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const { productId } = route.params;
+  const query = useOffers(productId);
+  const stores = useStores().data?.items;
+  const { origin } = useOrigin();
+  const isPatient = useStanding()?.isPatient;
+  const now = useNow();
+  const offers = query.data?.items ?? [];
+  const viewed = offers.find(({ id }) => id === productId) ?? offers[0];
+
+  const drawOffer = ({ item: offer }) => {
+    const { id, dispensaryId } = offer;
+    const store = stores?.find(listed => listed.id === dispensaryId);
+    return (
+      <Offer
+        offer={offer}
+        delivery={store && deliveryOf(seenFrom(store, origin), now)}
+        canAdd={
+          !obstacleTo(offer, isPatient) && store?.takesReservations !== false
+        }
+        onPress={() =>
+          navigation.push('Product', { productId: id, dispensaryId })
+        }
+      />
+    );
+  };
+
+  return (
+    <Screen
+      header={
+        <Header eyebrow={viewed?.name} title={t('browsing.compare.title')} />
+      }
+      onRefresh={query.refetch}
+      list={{
+        data: offers,
+        renderItem: drawOffer,
+        ListEmptyComponent: (
+          <QueryState query={query}>
+            <EmptyState
+              icon="store-search-outline"
+              title={t('browsing.compare.none')}
+              message={t('browsing.compare.noneMessage')}
+              action={{
+                label: t('browsing.search.field'),
+                onPress: () => navigation.push('Search', { isTyping: true }),
+              }}
+            />
+          </QueryState>
+        ),
+      }}
+    >
+      {offers.length > 0 && (
+        <Text variant="label" color="muted">
+          {t('browsing.compare.stores', { count: offers.length })}
+        </Text>
+      )}
+    </Screen>
+  );
+};
+
+export default Compare;
+
+const styles = StyleSheet.create({
+  summary: { gap: space.sm, minHeight: 44 },
+  top: { alignItems: 'flex-start' },
+  words: { flex: 1 },
+  marks: { flexShrink: 1 },
+});

@@ -1,0 +1,131 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { obstacleTo } from '../../../../../rules/reorder.js';
+import {
+  Button,
+  Header,
+  ListRow,
+  Notice,
+  Pill,
+  ProductArt,
+  QueryState,
+  Row,
+  Screen,
+} from '../../../../components';
+import { useCartCount } from '../../../../hooks/cart';
+import { useProduct } from '../../../../hooks/products';
+import { useReviews } from '../../../../hooks/reviews';
+import { useStanding } from '../../../../hooks/standing';
+import { useStore } from '../../../../hooks/stores';
+import { radius, space } from '../../../../theme';
+import MedicalOnlyNotice from '../../shared/MedicalOnlyNotice';
+import StaleNotice from '../StaleNotice';
+import { showCart } from '../store/CartFooter';
+import AddFooter from './AddFooter';
+import ProductFacts from './ProductFacts';
+import { Review, ReviewSummary } from './Reviews';
+
+const Details = ({ product, mayBeStale, navigation }) => {
+  const { t } = useTranslation();
+  const { id: productId, dispensaryId } = product;
+  const reviews = useReviews(productId);
+  const store = useStore(dispensaryId).data;
+  const obstacle = obstacleTo(product, useStanding()?.isPatient);
+  const isStoreShut = store === null || store?.takesReservations === false;
+  const compare = () => navigation.push('Compare', { productId });
+
+  const cartButton = {
+    icon: 'shopping-outline',
+    label: t('browsing.product.viewCart'),
+    count: useCartCount(),
+    onPress: () => showCart(navigation),
+  };
+  const elsewhere = (obstacle === 'sold_out' || isStoreShut) && (
+    <Button label={t('browsing.product.elsewhere')} onPress={compare} />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          eyebrow={product.brand}
+          title={product.name}
+          actions={[cartButton]}
+        />
+      }
+      footer={elsewhere || (!obstacle && <AddFooter product={product} />)}
+      list={{
+        data: reviews.data?.items,
+        renderItem: ({ item }) => (
+          <Review review={item} isOwn={item.id === reviews.data.own?.id} />
+        ),
+        onEndReached: reviews.loadMore,
+      }}
+    >
+      <ProductArt product={product} height={190} style={styles.art}>
+        <Row wrap gap={space.xs} style={styles.tags}>
+          <Pill
+            tone="neutral"
+            label={t(`common.category.${product.category}`)}
+          />
+          {product.medicalOnly && (
+            <Pill tone="info" label={t('browsing.card.medical')} />
+          )}
+        </Row>
+      </ProductArt>
+      {mayBeStale && <StaleNotice />}
+      {isStoreShut && <Notice message={t('browsing.product.storeShut')} />}
+      {product.medicalOnly && <MedicalOnlyNotice />}
+      {product.flowerEquivG === null && (
+        <Notice
+          tone="warning"
+          title={t('browsing.product.unknownAmount')}
+          message={t('browsing.product.unknownAmountMessage')}
+        />
+      )}
+      <ProductFacts product={product} />
+      <ListRow
+        icon="scale-unbalanced"
+        title={t('browsing.product.compare')}
+        subtitle={t('browsing.product.compareHint')}
+        onPress={compare}
+      />
+      <ListRow
+        icon="storefront-outline"
+        title={product.dispensaryName}
+        subtitle={t('browsing.product.storeHint')}
+        onPress={() =>
+          navigation.navigate('Store', { dispensaryId }, { pop: true })
+        }
+      />
+      <ReviewSummary
+        reviews={reviews}
+        onWrite={() => navigation.push('WriteReview', { productId })}
+      />
+    </Screen>
+  );
+};
+
+const Product = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const query = useProduct(route.params.productId, route.params.dispensaryId);
+  return query.data ? (
+    <Details
+      key={query.data.id}
+      product={query.data}
+      mayBeStale={query.mayBeStale}
+      navigation={navigation}
+    />
+  ) : (
+    <Screen header={<Header title={t('browsing.product.title')} />}>
+      <QueryState query={query} />
+    </Screen>
+  );
+};
+
+export default Product;
+
+const styles = StyleSheet.create({
+  art: { borderRadius: radius.card },
+  tags: { padding: space.md },
+});

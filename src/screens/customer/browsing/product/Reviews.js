@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../../../../rules/calendar.js';
+import {
+  Button,
+  Card,
+  Notice,
+  Row,
+  Section,
+  Skeleton,
+  Stars,
+  Text,
+} from '../../../../components';
+import { joinFacts } from '../../shared/productText';
+
+export const Review = ({ review, isOwn }) => {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row spread wrap>
+        <Stars value={review.rating} />
+        <Text variant="caption" color="muted">
+          {joinFacts(
+            t(isOwn ? 'browsing.reviews.byYou' : 'browsing.reviews.byBuyer'),
+            formatDate(review.date),
+          )}
+        </Text>
+      </Row>
+      {Boolean(review.text) && <Text>{review.text}</Text>}
+    </Card>
+  );
+};
+
+/** The average of `useReviews`, and for a past buyer the way to write one. */
+export const ReviewSummary = ({ reviews, onWrite }) => {
+  const { t } = useTranslation();
+  const { count, average, canReview, own } = reviews.data ?? {};
+  return (
+    <Section title={t('browsing.reviews.title')}>
+      {reviews.isPending && <Skeleton rows={1} />}
+      {reviews.isLoadingError && (
+        <Notice
+          tone="neutral"
+          message={t('browsing.reviews.unavailable')}
+          action={{
+            label: t('common.retry'),
+            onPress: () => reviews.refetch(),
+          }}
+        />
+      )}
+      {count === 0 && <Text color="muted">{t('browsing.reviews.none')}</Text>}
+      {count > 0 && (
+        <Row wrap>
+          <Text variant="title">{average.toFixed(1)}</Text>
+          <Stars value={average} size={20} />
+          <Text color="muted">{t('browsing.reviews.count', { count })}</Text>
+        </Row>
+      )}
+      {canReview && (
+        <Button
+          kind="secondary"
+          icon="pencil-outline"
+          label={t(own ? 'browsing.reviews.edit' : 'browsing.reviews.write')}
+          onPress={onWrite}
+        />
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,137 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  MAX_REVIEW_LENGTH,
+  reviewSchema,
+} from '../../../../../rules/schemas/purchases.js';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Field,
+  FormError,
+  Header,
+  QueryState,
+  Screen,
+  Stars,
+  TextField,
+  confirm,
+  showFailure,
+  toast,
+} from '../../../../components';
+import { useProduct } from '../../../../hooks/products';
+import { useReviews, useSaveReview } from '../../../../hooks/reviews';
+
+const ReviewForm = ({ productId, own, header, navigation }) => {
+  const { t } = useTranslation();
+  const save = useSaveReview();
+  const form = useForm({
+    resolver: zodResolver(reviewSchema),
+    defaultValues: {
+      productId,
+      rating: own?.rating ?? 0,
+      text: own?.text ?? '',
+    },
+  });
+  const { control } = form;
+  const rating = useController({ control, name: 'rating' });
+
+  usePreventRemove(form.formState.isDirty && !save.isSuccess, async event => {
+    const question = {
+      title: t('browsing.reviews.discard'),
+      confirmLabel: t('browsing.reviews.discardConfirm'),
+      cancelLabel: t('browsing.reviews.keepWriting'),
+      destructive: true,
+    };
+    if (await confirm(question)) {
+      navigation.dispatch(event.data.action);
+    }
+  });
+
+  // Leaves only after the render that lifts the question above.
+  useEffect(() => {
+    if (save.isSuccess) {
+      toast.success(t('browsing.reviews.posted'));
+      navigation.goBack();
+    }
+  }, [save.isSuccess, navigation, t]);
+
+  const post = form.handleSubmit(review =>
+    save.mutate(review, { onError: error => showFailure(form, error) }),
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label={t('browsing.reviews.post')}
+          busy={save.isPending}
+          onPress={post}
+        />
+      }
+    >
+      <FormError control={control} />
+      <Card>
+        <Field
+          label={t('browsing.reviews.rating')}
+          error={rating.fieldState.error?.message}
+        >
+          <Stars
+            label={t('browsing.reviews.rating')}
+            value={rating.field.value}
+            onChange={rating.field.onChange}
+          />
+        </Field>
+        <TextField
+          control={control}
+          name="text"
+          label={t('browsing.reviews.text')}
+          hint={t('browsing.reviews.hint', {
+            count: form.watch('text').length,
+            most: MAX_REVIEW_LENGTH,
+          })}
+          multiline
+          maxLength={MAX_REVIEW_LENGTH}
+        />
+      </Card>
+    </Screen>
+  );
+};
+
+const WriteReview = ({ route, navigation }) => {
+  const { t } = useTranslation();
+  const { productId } = route.params;
+  const reviews = useReviews(productId);
+  const product = useProduct(productId).data;
+  const { canReview, own } = reviews.data ?? {};
+  const header = (
+    <Header
+      eyebrow={product?.name}
+      title={t(own ? 'browsing.reviews.edit' : 'browsing.reviews.write')}
+    />
+  );
+  return canReview ? (
+    <ReviewForm
+      productId={productId}
+      own={own}
+      header={header}
+      navigation={navigation}
+    />
+  ) : (
+    <Screen header={header}>
+      <QueryState query={reviews}>
+        <EmptyState
+          icon="star-outline"
+          title={t('browsing.reviews.notBought')}
+          message={t('browsing.reviews.notBoughtMessage')}
+        />
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default WriteReview;

@@ -1,0 +1,119 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { searchParamsOf } from '../../../../../rules/schemas/search.js';
+import {
+  ChipRow,
+  EmptyState,
+  Header,
+  QueryState,
+  Screen,
+  SearchField,
+} from '../../../../components';
+import { useDebounced } from '../../../../hooks/debounced';
+import { useProductSearch } from '../../../../hooks/products';
+import { useBuyAgain } from '../../../../hooks/reservations';
+import { useStanding } from '../../../../hooks/standing';
+import { categoryOptions } from '../categoryOptions';
+import ProductPair, { inPairs } from '../ProductPair';
+import FilterSheet, { NO_FILTERS } from './FilterSheet';
+
+/** Its route may give a `category` to start with, and `isTyping` to raise the keyboard. */
+const Search = ({ route: { params } }) => {
+  const { t } = useTranslation();
+  const list = useRef();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState({
+    ...NO_FILTERS,
+    category: params?.category ?? null,
+  });
+  const [isFiltering, setFiltering] = useState(false);
+  const q = useDebounced(text.trim());
+  const results = useProductSearch({ q, ...searchParamsOf(filters) });
+  const isPatient = useStanding()?.isPatient;
+  const boughtKeys = useBuyAgain().data?.boughtProductKeys;
+  const filterCount = Object.values(filters).filter(Boolean).length;
+
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [q, filters]);
+
+  const filterButton = {
+    icon: 'tune-variant',
+    label: t('browsing.search.filters'),
+    count: filterCount,
+    onPress: () => setFiltering(true),
+  };
+  const wayOut = filterCount
+    ? {
+        label: t('browsing.search.clear'),
+        onPress: () => setFilters(NO_FILTERS),
+      }
+    : undefined;
+
+  return (
+    <>
+      <Screen
+        header={
+          <Header
+            eyebrow={t('browsing.search.eyebrow')}
+            title={t('browsing.search.title')}
+            actions={[filterButton]}
+          >
+            <SearchField
+              label={t('browsing.search.field')}
+              value={text}
+              onChangeText={setText}
+              autoFocus={params?.isTyping}
+            />
+          </Header>
+        }
+        scrollRef={list}
+        onRefresh={results.refetch}
+        list={{
+          data: inPairs(results.data?.items ?? []),
+          renderItem: ({ item }) => (
+            <ProductPair
+              left={item.left}
+              right={item.right}
+              isPatient={isPatient}
+              boughtKeys={boughtKeys}
+              showStore
+            />
+          ),
+          initialNumToRender: 3,
+          windowSize: 7,
+          keyboardDismissMode: 'on-drag',
+          onEndReached: results.loadMore,
+          ListEmptyComponent: (
+            <QueryState query={results}>
+              <EmptyState
+                icon="magnify"
+                title={t('browsing.search.none')}
+                message={t('browsing.search.noneMessage')}
+                action={wayOut}
+              />
+            </QueryState>
+          ),
+        }}
+      >
+        <ChipRow
+          label={t('browsing.categories')}
+          options={categoryOptions()}
+          value={filters.category}
+          onChange={category => setFilters({ ...filters, category })}
+        />
+      </Screen>
+      <FilterSheet
+        visible={isFiltering}
+        filters={filters}
+        onApply={chosen => {
+          setFilters(chosen);
+          setFiltering(false);
+        }}
+        onClose={() => setFiltering(false)}
+      />
+    </>
+  );
+};
+
+export default Search;

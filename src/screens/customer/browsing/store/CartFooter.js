@@ -1,0 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components';
+import { useCartCount } from '../../../../hooks/cart';
+
+export const showCart = navigation =>
+  navigation.navigate('CartTab', { screen: 'Cart', pop: true });
+
+const CartFooter = () => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      icon="shopping-outline"
+      label={t('browsing.store.viewCart', { count: useCartCount() })}
+      onPress={() => showCart(navigation)}
+    />
+  );
+};
+
+export default CartFooter;

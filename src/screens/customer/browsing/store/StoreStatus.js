@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, Row, Text } from '../../../../components';
+import { useStoreTime } from '../../../../hooks/storeTime';
+import { space } from '../../../../theme';
+import DeliveryLine from '../DeliveryLine';
+import { showStores } from '../home/showStores';
+import OpenBadge from '../OpenBadge';
+import StoreArt from '../StoreArt';
+import { deliveryOf } from '../storeText';
+
+/** Whether the store is open and delivers, over a row of `actions` (Button props). */
+const StoreStatus = ({ store, actions }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useStoreTime([store]);
+  const delivery = deliveryOf(store, now);
+  return (
+    <Card style={styles.card}>
+      <Row gap={space.md}>
+        <StoreArt store={store} size={64} />
+        <View style={styles.words}>
+          <OpenBadge store={store} now={now} />
+          <Text selectable variant="caption" color="muted">
+            {store.address}
+          </Text>
+        </View>
+      </Row>
+      <DeliveryLine delivery={delivery} />
+      {delivery.isOutside && (
+        <Button
+          small
+          label={t('browsing.delivery.seeOthers')}
+          onPress={() => showStores(navigation, ['delivers'])}
+        />
+      )}
+      <Row wrap>
+        {actions.filter(Boolean).map(action => (
+          <Button
+            key={action.icon}
+            kind="secondary"
+            small
+            style={styles.action}
+            {...action}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+};
+
+export default StoreStatus;
+
+const styles = StyleSheet.create({
+  card: { padding: space.md },
+  words: { flex: 1, gap: space.xs },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,66 @@
+import { daysUntil } from '../../../../rules/openState.js';
+import { KM_PER_MILE } from '../../../components/map/geometry';
+import i18next from '../../../i18n';
+import { joinFacts } from '../shared/productText';
+
+const MINUTE_MS = 60_000;
+
+export const milesText = km =>
+  i18next.t('browsing.miles', { miles: (km / KM_PER_MILE).toFixed(1) });
+
+/** "Adult use · 2.4 mi". */
+export const licenseAndDistance = ({ licenseType, distanceKm }) =>
+  joinFacts(
+    i18next.t(`browsing.license.${licenseType}`),
+    distanceKm !== null && milesText(distanceKm),
+  );
+
+function deliversToYouText({ nextSlot, schedule }, now) {
+  if (!nextSlot) {
+    return i18next.t('browsing.delivery.toYouNoSlot');
+  }
+  const start = Date.parse(nextSlot.start);
+  // A saved list outlives its slots.
+  if (start <= now) {
+    return i18next.t('browsing.delivery.toYou');
+  }
+  const day = ['today', 'tomorrow'][daysUntil(schedule, start, now)] ?? 'later';
+  return i18next.t(`browsing.delivery.${day}`, {
+    time: nextSlot.startLabel,
+    day: nextSlot.dayLabel,
+  });
+}
+
+/** Whether and when a store delivers, as `{ text, icon, color, isOutside }`. */
+export function deliveryOf(store, now) {
+  if (!store.takesReservations) {
+    const text = i18next.t('browsing.delivery.none');
+    return { text, icon: 'information-outline', color: 'muted' };
+  }
+  if (store.deliversToYou === null) {
+    const miles = milesText(store.deliveryRadiusKm);
+    const text = i18next.t('browsing.delivery.within', { miles });
+    return { text, icon: 'map-marker-radius-outline', color: 'muted' };
+  }
+  if (!store.deliversToYou) {
+    const text = i18next.t('browsing.delivery.outside');
+    const icon = 'map-marker-off-outline';
+    return { text, icon, color: 'warning', isOutside: true };
+  }
+  const text = deliversToYouText(store, now);
+  return { text, icon: 'truck-fast-outline', color: 'primary' };
+}
+
+/** "Updated 5 min ago". */
+export function freshnessText(refreshedAt, now) {
+  if (!refreshedAt) {
+    return i18next.t('browsing.info.fresh.never');
+  }
+  const minutes = Math.floor((now - Date.parse(refreshedAt)) / MINUTE_MS);
+  const [unit, count] = [
+    ['days', Math.floor(minutes / (24 * 60))],
+    ['hours', Math.floor(minutes / 60)],
+    ['minutes', minutes],
+  ].find(([, whole]) => whole >= 1) ?? ['now'];
+  return i18next.t(`browsing.info.fresh.${unit}`, { count });
+}
