@@ -1,7 +1,10 @@
 // Calendar dates are `YYYY-MM-DD` text, so they compare with < and > and no time zone can shift them.
 
 const DAY_MS = 86_400_000;
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
 const ISO_DATE = /^\d{4}-\d{2}-\d{2}$/;
 const US_DATE = /^(\d{1,2})\/(\d{1,2})\/(\d{4})$/;
 
@@ -37,5 +40,11 @@ export function parseTypedDate(text) {
 /** `2027-01-06` reads "Jan 6, 2027". */
 export function formatDate(date) {
   const [year, month, day] = date.split('-').map(Number);
-  return `${MONTHS[month - 1]} ${day}, ${year}`;
+  return `${MONTHS[month - 1].slice(0, 3)} ${day}, ${year}`;
+}
+
+/** `2027-01-06` reads "January 2027". */
+export function formatMonth(date) {
+  const [year, month] = date.split('-').map(Number);
+  return `${MONTHS[month - 1]} ${year}`;
 }

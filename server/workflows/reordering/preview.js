@@ -9,6 +9,7 @@ import {
   findOrder,
   recentSlotStarts,
 } from '../../modules/reservations/index.js';
+import { found } from '../../platform/refusal.js';
 import { presentSlot, visibleTo } from '../orders/presenting.js';
 import { customerFacts, placed, storeFacts } from '../reserving/facts.js';
 import { firstSlotWithRoom, freeSlots } from '../reserving/problems.js';
@@ -101,9 +102,10 @@ const presentLine = ({ item, ...line }) => ({
 export async function previewReorder(context, user, orderId, storeId) {
   const { db } = context;
   const order = visibleTo(user, await findOrder(db, orderId));
-  const { store, products } =
-    (await context.catalog.menu(storeId)) ??
-    (await context.catalog.menu(order.dispensaryId));
+  const { store, products } = found(
+    await context.catalog.menu(storeId ?? order.dispensaryId),
+    'store',
+  );
   const own = await customerFacts(db, context, await findUser(db, user.id));
   const addresses = await listAddresses(db, user.id);
   const address =
@@ -127,14 +129,16 @@ export async function previewReorder(context, user, orderId, storeId) {
     address: placed(context, address),
     lines: cartLinesOf(lines),
   };
-  const slot = facts.lines.length > 0 && (await usualSlot(context, facts));
-  const quote = slot
-    ? await presentQuote(context, {
-        ...facts,
-        date: slot.date,
-        slot: { ...slot, isOffered: true, taken: 0 },
-      })
-    : null;
+  // A line that awaits a choice will need the slot too.
+  const slot = isDelivering && (await usualSlot(context, facts));
+  const quote =
+    slot && facts.lines.length > 0
+      ? await presentQuote(context, {
+          ...facts,
+          date: slot.date,
+          slot: { ...slot, isOffered: true, taken: 0 },
+        })
+      : null;
   const isWhole = lines.every(line => line.qty === line.item.qty);
   const addressChanged = address?.id !== order.addressId;
   const programChanged = Boolean(quote) && quote.program !== order.program;

@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatCents } from '../../../../rules/money.js';
+import { isOpen } from '../../../../rules/statusMoves.js';
+import {
+  Button,
+  Card,
+  Divider,
+  ProductArt,
+  Row,
+  StatusPill,
+  Text,
+  Touchable,
+} from '../../../components';
+import { productOfItem } from '../../../components/orders/OrderLines';
+import { useOnline } from '../../../hooks/connection';
+import { radius, space } from '../../../theme';
+import { joinFacts } from '../shared/productText';
+import DeliveryProgress from './DeliveryProgress';
+
+const LINES_SHOWN = 3;
+
+const Contents = ({ items }) => {
+  const { t } = useTranslation();
+  const hidden = items.length - LINES_SHOWN;
+  return (
+    <View style={styles.contents}>
+      {items.slice(0, LINES_SHOWN).map(item => (
+        <Row key={item.id} gap={space.md}>
+          <ProductArt
+            product={productOfItem(item)}
+            size={36}
+            style={styles.art}
+          />
+          <Text numberOfLines={2} style={styles.name}>
+            {`${item.qty} × ${item.nameSnapshot}`}
+          </Text>
+        </Row>
+      ))}
+      {hidden > 0 && (
+        <Text variant="caption" color="muted">
+          {t('orders.card.more', { count: hidden })}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const Amount = ({ order }) => {
+  const { t } = useTranslation();
+  const isUnpaid = !isOpen(order.status) && order.collectedCents === null;
+  if (isUnpaid) {
+    return (
+      <Text variant="label" color="muted">
+        {t('orders.card.unpaid')}
+      </Text>
+    );
+  }
+  return (
+    <View>
+      <Text variant="caption" color="muted">
+        {t(isOpen(order.status) ? 'orders.card.due' : 'orders.card.paid')}
+      </Text>
+      <Text variant="price" color="primary">
+        {formatCents(order.collectedCents ?? order.totalCents)}
+      </Text>
+    </View>
+  );
+};
+
+const OrderCard = ({ order }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useOnline();
+  const { id, code, status, store } = order;
+  const slot = t('orders.slot', order.slot);
+  const go = screen => () => navigation.navigate(screen, { reservationId: id });
+
+  return (
+    <Card>
+      <Touchable
+        label={t('orders.card.label', {
+          code,
+          status: t(`common.status.${status}`),
+          store: store.name,
+          slot,
+        })}
+        style={styles.summary}
+        onPress={go('Reservation')}
+      >
+        <View style={styles.titles}>
+          <Row spread wrap>
+            <Text variant="heading" style={styles.store}>
+              {store.name}
+            </Text>
+            <StatusPill status={status} />
+          </Row>
+          <Text variant="caption" color="muted">
+            {joinFacts(slot, code)}
+          </Text>
+        </View>
+        {isOpen(status) && <DeliveryProgress status={status} />}
+        <Contents items={order.items} />
+      </Touchable>
+      <Divider />
+      <Row spread wrap>
+        <Amount order={order} />
+        {isOpen(status) ? (
+          <Button
+            small
+            icon="map-marker-path"
+            label={t('orders.card.track')}
+            onPress={go('Reservation')}
+          />
+        ) : (
+          <Button
+            small
+            kind="secondary"
+            icon="repeat"
+            label={t('orders.reorder.action')}
+            disabled={!isOnline}
+            onPress={go('Reorder')}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+};
+
+export default memo(OrderCard);
+
+const styles = StyleSheet.create({
+  summary: { gap: space.md },
+  titles: { gap: 2 },
+  store: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  contents: { gap: space.sm },
+  art: { borderRadius: radius.tile - 4 },
+  name: { flex: 1 },
+});

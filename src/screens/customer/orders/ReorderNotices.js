@@ -1,0 +1,107 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components';
+import { errorText } from '../../../i18n/errorText';
+import MedicalOnlyNotice from '../shared/MedicalOnlyNotice';
+import ProblemNotices from '../shared/ProblemNotices';
+import ProgramNotice from '../shared/ProgramNotice';
+import { isWhole } from './reorderLines';
+
+const OtherStore = ({ store }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { reservationId } = useRoute().params;
+  return (
+    <Notice
+      tone="success"
+      icon="storefront-outline"
+      title={t('orders.reorder.otherStore.title', store)}
+      message={t('orders.reorder.otherStore.message')}
+      action={{
+        label: t('orders.reorder.otherStore.action', store),
+        onPress: () =>
+          navigation.push('Reorder', { reservationId, dispensaryId: store.id }),
+      }}
+    />
+  );
+};
+
+/** What stands between a repeat order and Confirm, each with a way forward. */
+const ReorderNotices = ({ draft, onChangeAddress, onQuantities }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { preview, lines, address, quote } = draft;
+  const { store, otherStore } = preview;
+  const failed = [draft.query, draft.requote].find(query => query.isError);
+  const fallsShort =
+    lines.some(line => line.change !== 'choose' && !isWhole(line)) ||
+    quote?.problems.some(({ code }) => code === 'outside_delivery_area');
+
+  return (
+    <>
+      {failed && (
+        <Notice
+          tone="warning"
+          title={t('orders.reorder.quoteFailed')}
+          message={errorText(failed.error)}
+          action={{ label: t('common.retry'), onPress: () => failed.refetch() }}
+        />
+      )}
+      {store.status !== 'delivering' && (
+        <Notice
+          tone="error"
+          title={t(`orders.reorder.store.${store.status}`, store)}
+          message={t('orders.reorder.store.hint')}
+          action={{
+            label: t('orders.reorder.store.search'),
+            onPress: () =>
+              navigation.navigate('SearchTab', {
+                screen: 'Search',
+                params: { q: lines[0].previous.nameSnapshot },
+              }),
+          }}
+        />
+      )}
+      {draft.isAddressInDoubt && (
+        <Notice
+          tone="warning"
+          title={t('orders.reorder.addressGone.title')}
+          message={t('orders.reorder.addressGone.message')}
+          action={
+            address
+              ? {
+                  label: t('orders.reorder.addressGone.use', address),
+                  onPress: () => draft.chooseAddress(address),
+                }
+              : {
+                  label: t('orders.reorder.addressGone.add'),
+                  onPress: () =>
+                    navigation.navigate('AddressForm', { deliverThere: true }),
+                }
+          }
+        />
+      )}
+      {draft.isNewProgram ? (
+        <ProgramNotice quote={quote} />
+      ) : (
+        lines.some(line => line.reason === 'medical_only') && (
+          <MedicalOnlyNotice />
+        )
+      )}
+      {quote && (
+        <ProblemNotices
+          quote={quote}
+          disabled={!draft.request}
+          onSlot={draft.chooseSlot}
+          onChangeAddress={onChangeAddress}
+          onQuantities={onQuantities}
+        />
+      )}
+      {fallsShort && otherStore && otherStore.id !== store.id && (
+        <OtherStore store={otherStore} />
+      )}
+    </>
+  );
+};
+
+export default ReorderNotices;

@@ -1,0 +1,129 @@
+import { useTranslation } from 'react-i18next';
+import { canMove, isOpen } from '../../../../rules/statusMoves.js';
+import {
+  Button,
+  Card,
+  confirm,
+  Header,
+  QueryState,
+  Screen,
+  Section,
+  toast,
+} from '../../../components';
+import Timeline from '../../../components/orders/Timeline';
+import { useOnline } from '../../../hooks/connection';
+import {
+  useCancelReservation,
+  useReservation,
+} from '../../../hooks/reservations';
+import { errorText } from '../../../i18n/errorText';
+import { shareText } from '../../../services/sharing';
+import DeliveryDetails from './DeliveryDetails';
+import Receipt from './Receipt';
+import { receiptText } from './receiptText';
+import StatusSummary from './StatusSummary';
+
+const CancelButton = ({ order }) => {
+  const { t } = useTranslation();
+  const cancel = useCancelReservation();
+  const isOnline = useOnline();
+
+  const askAndCancel = async () => {
+    const isSure = await confirm({
+      title: t('orders.cancel.question', order),
+      message: t('orders.cancel.message'),
+      confirmLabel: t('orders.cancel.confirm'),
+      cancelLabel: t('orders.cancel.keep'),
+      destructive: true,
+    });
+    if (isSure) {
+      // The button may be gone by then, so the outcome cannot wait on it.
+      await cancel.mutateAsync(order.id).then(
+        () => toast.success(t('orders.cancel.done')),
+        error =>
+          toast.error(
+            t('orders.cancel.failed'),
+            error.status === 409
+              ? t('orders.cancel.tooLate')
+              : errorText(error),
+          ),
+      );
+    }
+  };
+
+  return (
+    <Button
+      kind="caution"
+      label={t('orders.cancel.action')}
+      busy={cancel.isPending}
+      disabled={!isOnline}
+      onPress={askAndCancel}
+    />
+  );
+};
+
+const Reservation = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { reservationId } = route.params;
+  const reservation = useReservation(reservationId);
+  const isOnline = useOnline();
+  const order = reservation.data;
+
+  const share = async () => {
+    const outcome = await shareText(receiptText(t, order));
+    if (outcome === 'copied') {
+      toast.success(t('orders.share.copied'));
+    } else if (outcome === 'failed') {
+      toast.error(t('orders.share.failed'));
+    }
+  };
+  const shareAction = {
+    icon: 'share-variant-outline',
+    label: t('orders.share.action'),
+    onPress: share,
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          eyebrow={order && t('orders.detail.eyebrow')}
+          title={order?.code ?? t('orders.detail.eyebrow')}
+          actions={order ? [shareAction] : []}
+        />
+      }
+      onRefresh={reservation.refetch}
+      footer={
+        order &&
+        !isOpen(order.status) && (
+          <Button
+            icon="repeat"
+            label={t('orders.reorder.action')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('Reorder', { reservationId })}
+          />
+        )
+      }
+    >
+      <QueryState query={reservation}>
+        {() => (
+          <>
+            <StatusSummary order={order} />
+            <DeliveryDetails order={order} />
+            <Receipt order={order} />
+            <Section title={t('orders.detail.timeline')}>
+              <Card>
+                <Timeline reservation={order} />
+              </Card>
+            </Section>
+            {canMove(order.status, 'cancelled', 'customer') && (
+              <CancelButton order={order} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default Reservation;

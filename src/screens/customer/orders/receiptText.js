@@ -1,0 +1,75 @@
+import { formatDate } from '../../../../rules/calendar.js';
+import { formatCents, formatGrams } from '../../../../rules/money.js';
+import { happeningsOf } from '../../../components/orders/Timeline';
+import { totalRows } from '../../../components/orders/Totals';
+import { reasonText } from '../../../i18n/reasonText';
+import { addressLine } from '../shared/addressText';
+import { factsText, joinFacts } from '../shared/productText';
+
+const present = rows => rows.filter(row => row.value);
+
+/** Why an order was refused or cancelled, or why another amount was collected. */
+export const reasonOf = order =>
+  reasonText(order.refuseReason ?? order.cancelReason ?? order.amountReason);
+
+/** How it was paid and what it counted toward, as KeyValue props. */
+export const paymentRows = (t, order) =>
+  present([
+    {
+      label: t('orders.receipt.collected', { context: order.payMethod }),
+      value: order.payMethod && formatCents(order.collectedCents),
+    },
+    {
+      label: t('orders.receipt.program'),
+      value: t(`orders.program.${order.program}`),
+    },
+    {
+      label: t('orders.receipt.counted'),
+      value: formatGrams(order.flowerEquivG),
+    },
+  ]);
+
+const itemText = item =>
+  [
+    `${item.qty} × ${item.nameSnapshot}: ${formatCents(item.qty * item.priceCentsSnapshot)}`,
+    joinFacts(item.brand, factsText(item)),
+  ]
+    .filter(Boolean)
+    .join('\n  ');
+
+/** The whole receipt as plain text, to share. */
+export function receiptText(t, order) {
+  const { store, slot } = order;
+  const asText = rows => present(rows).map(row => `${row.label}: ${row.value}`);
+  const blocks = [
+    [
+      t('orders.detail.title', order),
+      store.name,
+      store.address,
+      t('orders.receipt.license', store),
+    ],
+    asText([
+      {
+        label: t('orders.filters.status'),
+        value: t(`common.status.${order.status}`),
+      },
+      { label: t('orders.receipt.reason'), value: reasonOf(order) },
+      {
+        label: t('orders.receipt.slot'),
+        value: `${formatDate(slot.date)}, ${slot.timeLabel}`,
+      },
+      {
+        label: t('orders.receipt.address'),
+        value: order.address && addressLine(order.address),
+      },
+    ]),
+    order.items.map(itemText),
+    asText([
+      ...totalRows(t, order),
+      { label: t('common.bill.total'), value: formatCents(order.totalCents) },
+      ...paymentRows(t, order),
+    ]),
+    happeningsOf(t, order).map(({ title, label }) => `${title}: ${label}`),
+  ];
+  return blocks.map(lines => lines.join('\n')).join('\n\n');
+}
