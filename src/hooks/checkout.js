@@ -99,10 +99,10 @@ const sendConfirm = (request, fromCart) => async (dispatch, getState) => {
 /**
  * `confirm(request)` makes one reservation, however often it is called, and then calls
  * `onReserved({ reservationId, isEarlier })`, which are Confirmation's params. `isEarlier` means
- * that an earlier Confirm had gone through, with other details. `onRefused` and `error` get a failure, with
+ * that an earlier Confirm had gone through, with other details. `onFailed` and `error` get a failure, with
  * its `problems`. `unanswered` is a request whose answer was lost: confirm it again to retry.
  */
-export function useConfirm({ fromCart = false, onReserved, onRefused } = {}) {
+export function useConfirm({ fromCart = false, onReserved, onFailed } = {}) {
   const dispatch = useDispatch();
   const queryClient = useQueryClient();
   const { unanswered } = useSelector(selectCheckout);
@@ -131,8 +131,7 @@ export function useConfirm({ fromCart = false, onReserved, onRefused } = {}) {
       mutation.mutate(request, {
         onSuccess: ({ reservation, isEarlier }) =>
           onReserved?.({ reservationId: reservation.id, isEarlier }),
-        onError: error =>
-          REFUSAL_STATUSES.includes(error.status) && onRefused?.(error),
+        onError: onFailed,
       });
     }
   }

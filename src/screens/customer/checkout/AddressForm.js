@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  FormError,
+  Header,
+  ListRow,
+  QueryState,
+  Screen,
+} from '../../../components';
+import { useAddresses } from '../../../hooks/addresses';
+import { DetailFields, UnlistedFields } from './AddressFields';
+import PlaceSearch from './PlaceSearch';
+import { useAddressForm } from './useAddressForm';
+
+const Editor = ({ addresses, addressId, deliverThere }) => {
+  const { t } = useTranslation();
+  // Kept from the start, since deleting takes it off the list before the screen has left.
+  const [saved] = useState(addresses.find(({ id }) => id === addressId));
+  const [place, setPlace] = useState(null);
+  const [isUnlisted, setUnlisted] = useState(false);
+  const labels = t('checkout.address.labels', { returnObjects: true });
+  const unusedLabel = labels.find(
+    label => !addresses.some(address => address.label === label),
+  );
+  const { form, save, remove, isSaving, isRemoving } = useAddressForm({
+    saved,
+    place,
+    isUnlisted,
+    deliverThere,
+    label: saved?.label ?? unusedLabel ?? '',
+  });
+  const { control } = form;
+  const isSearching = !saved && !place && !isUnlisted;
+
+  const pick = picked => {
+    setPlace(picked);
+    if (picked.unit) {
+      form.setValue('unit', picked.unit);
+    }
+  };
+  const typeInstead = () => {
+    const { line, search } = form.getValues();
+    form.setValue('line', line || search.split(',')[0]);
+    setUnlisted(true);
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(`checkout.address.${saved ? 'editTitle' : 'newTitle'}`)}
+        />
+      }
+      footer={
+        !isSearching && (
+          <>
+            <FormError control={control} />
+            <Button
+              label={t('checkout.address.save')}
+              busy={isSaving}
+              onPress={save}
+            />
+          </>
+        )
+      }
+    >
+      {isSearching && (
+        <PlaceSearch control={control} onPick={pick} onUnlisted={typeInstead} />
+      )}
+      {saved && (
+        <ListRow
+          icon="map-marker-outline"
+          title={saved.line}
+          subtitle={t(
+            `checkout.address.${saved.unchecked ? 'uncheckedHint' : 'fixedHint'}`,
+          )}
+        />
+      )}
+      {place && (
+        <ListRow
+          icon="map-marker-check-outline"
+          title={place.line}
+          subtitle={t('checkout.address.searchAgain')}
+          onPress={() => setPlace(null)}
+        />
+      )}
+      {isUnlisted && (
+        <UnlistedFields
+          control={control}
+          onSearchAgain={() => setUnlisted(false)}
+        />
+      )}
+      {!isSearching && (
+        <DetailFields
+          control={control}
+          offersDefault={addresses.length > 0 && !saved?.isDefault}
+        />
+      )}
+      {saved && (
+        <Button
+          kind="caution"
+          icon="trash-can-outline"
+          label={t('checkout.address.delete')}
+          busy={isRemoving}
+          onPress={remove}
+        />
+      )}
+    </Screen>
+  );
+};
+
+/** With `addressId` it edits. With `deliverThere` a new address becomes the delivery address. */
+const AddressForm = ({ route }) => {
+  const { t } = useTranslation();
+  const addresses = useAddresses();
+  return addresses.data ? (
+    <Editor addresses={addresses.data} {...route.params} />
+  ) : (
+    <Screen header={<Header title={t('checkout.address.sheetTitle')} />}>
+      <QueryState query={addresses} rows={2} />
+    </Screen>
+  );
+};
+
+export default AddressForm;

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { formatCents } from '../../../../rules/money.js';
+import {
+  Button,
+  Card,
+  Pill,
+  ProductArt,
+  Row,
+  Stepper,
+  Text,
+  Touchable,
+} from '../../../components';
+import { lineRemoved, quantitySet } from '../../../store/cart';
+import { radius, space } from '../../../theme';
+import { joinFacts, sizeText } from '../shared/productText';
+
+function flagOf({ product: { stock }, qty, flag }) {
+  if (qty > stock) {
+    return { reason: stock > 0 ? 'taken' : 'sold_out', tone: 'error' };
+  }
+  if (flag) {
+    return { ...flag, tone: qty > 0 ? 'warning' : 'error' };
+  }
+  return qty === stock && { reason: 'allLeft', tone: 'neutral' };
+}
+
+const CartLine = ({ line, dispensaryId, disabled }) => {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { product, qty } = line;
+  const isOrdered = qty > 0 && product.stock > 0;
+  const flag = flagOf(line);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        role="link"
+        disabled={!isOrdered}
+        onPress={() =>
+          navigation.navigate('Product', { productId: product.id })
+        }
+        style={styles.product}
+      >
+        <ProductArt product={product} size={64} style={styles.art} />
+        <View style={styles.words}>
+          <Text variant="strong">{product.name}</Text>
+          <Text variant="caption" color="muted">
+            {joinFacts(product.brand, sizeText(product))}
+          </Text>
+        </View>
+      </Touchable>
+      {isOrdered ? (
+        <Row spread wrap>
+          <Stepper
+            label={product.name}
+            value={qty}
+            min={0}
+            max={product.stock}
+            disabled={disabled}
+            onChange={next =>
+              dispatch(quantitySet({ dispensaryId, product, qty: next }))
+            }
+          />
+          <View style={styles.amount}>
+            <Text variant="price" color="primary">
+              {formatCents(product.priceCents * qty)}
+            </Text>
+            {qty > 1 && (
+              <Text variant="caption" color="muted">
+                {t('checkout.cart.each', {
+                  price: formatCents(product.priceCents),
+                })}
+              </Text>
+            )}
+          </View>
+        </Row>
+      ) : (
+        <Button
+          small
+          kind="secondary"
+          icon="trash-can-outline"
+          label={t('checkout.cart.remove')}
+          aria-label={t('common.remove', { label: product.name })}
+          disabled={disabled}
+          onPress={() => dispatch(lineRemoved(product.id))}
+          style={styles.remove}
+        />
+      )}
+      {flag && (
+        <Pill
+          tone={flag.tone}
+          label={t(`checkout.flags.${flag.reason}`, {
+            qty,
+            wanted: flag.wanted,
+            stock: product.stock,
+            was: formatCents(flag.wasCents ?? 0),
+          })}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default memo(CartLine);
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm },
+  product: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  art: { borderRadius: radius.tile },
+  words: { flex: 1, gap: 2 },
+  amount: { alignItems: 'flex-end', paddingRight: space.xs },
+  remove: { alignSelf: 'flex-start' },
+});

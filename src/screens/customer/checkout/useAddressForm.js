@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  addressDetailsSchema,
+  unlistedAddressSchema,
+} from '../../../../rules/schemas/addresses.js';
+import { confirm, showFailure, toast } from '../../../components';
+import {
+  useDeleteAddress,
+  useDeliveryAddress,
+  useSaveAddress,
+} from '../../../hooks/addresses';
+
+const typedAddressSchema = addressDetailsSchema.extend(
+  unlistedAddressSchema.shape,
+);
+
+/** Edits `saved`, or adds the listed `place` or an unlisted address. It goes back when done. */
+export function useAddressForm({
+  saved,
+  place,
+  isUnlisted,
+  label,
+  deliverThere,
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { choose } = useDeliveryAddress();
+  const saving = useSaveAddress();
+  const deletion = useDeleteAddress();
+  const form = useForm({
+    resolver: zodResolver(
+      isUnlisted ? typedAddressSchema : addressDetailsSchema,
+    ),
+    defaultValues: {
+      search: '',
+      line: '',
+      city: '',
+      zip: '',
+      unit: saved?.unit ?? '',
+      instructions: saved?.instructions ?? '',
+      label,
+      isDefault: false,
+    },
+  });
+  const ask = name =>
+    confirm({
+      ...t(`checkout.address.${name}`, { returnObjects: true }),
+      destructive: true,
+    });
+
+  const isDone = saving.isSuccess || deletion.isSuccess;
+  usePreventRemove(form.formState.isDirty && !isDone, async ({ data }) => {
+    if (await ask('discardQuestion')) {
+      navigation.dispatch(data.action);
+    }
+  });
+  useEffect(() => {
+    if (isDone) {
+      navigation.goBack();
+    }
+  }, [isDone, navigation]);
+
+  const save = form.handleSubmit(values =>
+    saving
+      .mutateAsync({ ...values, id: saved?.id, placeId: place?.placeId })
+      .then(
+        address => {
+          if (deliverThere || values.isDefault) {
+            choose(address.id);
+          }
+          toast.success(t('checkout.address.saved'));
+        },
+        error =>
+          showFailure(
+            form,
+            error,
+            isUnlisted ? { outside_delivery_area: 'zip' } : {},
+          ),
+      ),
+  );
+
+  async function remove() {
+    if (await ask('deleteQuestion')) {
+      await deletion.mutateAsync(saved.id).then(
+        () => toast.success(t('checkout.address.deleted')),
+        error => showFailure(form, error),
+      );
+    }
+  }
+
+  return {
+    form,
+    save,
+    remove,
+    isSaving: form.formState.isSubmitting || saving.isSuccess,
+    isRemoving: deletion.isPending,
+  };
+}

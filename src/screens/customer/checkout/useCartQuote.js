@@ -1,0 +1,76 @@
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { totalsOf } from '../../../../rules/totals.js';
+import { useDeliveryAddress } from '../../../hooks/addresses';
+import { useQuote } from '../../../hooks/checkout';
+import { useNow } from '../../../hooks/clock';
+import { useMenu } from '../../../hooks/menus';
+import {
+  linesReduced,
+  productsRefreshed,
+  selectCart,
+  selectCartItems,
+  slotChosen,
+} from '../../../store/cart';
+
+/** Changes whenever the live menu changes a price or a stock that the cart depends on. */
+const revisionOf = (menu, items) =>
+  items.map(({ productId }) => {
+    const product = menu?.items.find(({ id }) => id === productId);
+    return [product?.priceCents, product?.stock];
+  });
+
+/**
+ * The cart with its live quote. `bill` is the quote or, while that loads, the
+ * same sums on the phone's own prices and the last tax rates. `fixes` are the
+ * handlers of ProblemNotices.
+ */
+export function useCartQuote() {
+  const dispatch = useDispatch();
+  const cart = useSelector(selectCart);
+  const items = useSelector(selectCartItems);
+  const { address, query: addresses } = useDeliveryAddress();
+  const menu = useMenu(cart.dispensaryId);
+  const now = useNow();
+
+  const request = {
+    dispensaryId: cart.dispensaryId,
+    addressId: address?.id,
+    slotStart: Date.parse(cart.slotStart) > now ? cart.slotStart : undefined,
+    items,
+  };
+  const quote = useQuote(request, revisionOf(menu.data, items));
+
+  const quotedLines = quote.isCurrent && quote.data.lines;
+  useEffect(() => {
+    if (quotedLines) {
+      dispatch(productsRefreshed(quotedLines.map(line => line.product)));
+    }
+  }, [quotedLines, dispatch]);
+
+  const lines = cart.lines.filter(line => line.qty > 0);
+  const estimate = totalsOf(
+    lines.map(({ product, qty }) => ({ priceCents: product.priceCents, qty })),
+    quote.data?.taxes ?? [],
+  );
+  return {
+    cart,
+    lines,
+    address,
+    addresses,
+    request,
+    quote,
+    bill: quote.isCurrent ? quote.data : { ...quote.data, ...estimate },
+    mayBeStale: menu.mayBeStale,
+    fixes: {
+      onSlot: slot => dispatch(slotChosen(slot.start)),
+      onQuantities: (quantities, code) =>
+        dispatch(
+          linesReduced({
+            quantities,
+            reason: code === 'over_limit' ? code : 'reduced',
+          }),
+        ),
+    },
+  };
+}
