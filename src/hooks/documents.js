@@ -3,6 +3,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { documentStanding } from '../../rules/documentStanding.js';
 import { api } from '../api/client';
+import { isUnanswered } from '../api/errors';
 import { uploadPhotos } from '../api/uploads';
 import { useUser } from './account';
 import { useHealth } from './connection';
@@ -13,6 +14,7 @@ function useDocuments(path, options) {
     queryKey: ['documents', path],
     queryFn: ({ signal }) => api.get(path, { signal }),
     select: ({ items }) => ({
+      isEmpty: items.length === 0,
       approved: items.find(({ status }) => status === 'approved'),
       pending: items.find(({ status }) => status === 'pending'),
       refused: items.find(({ status }) =>
@@ -23,7 +25,7 @@ function useDocuments(path, options) {
   });
 }
 
-/** Each is a query whose `data` is `{ approved, pending, refused }`, any of them absent. */
+/** Each is a query whose `data` is `{ isEmpty, approved, pending, refused }`. */
 export const useIds = options => useDocuments('/id-submissions', options);
 export const useCards = options => useDocuments('/medical-cards', options);
 
@@ -47,7 +49,7 @@ function useUpload(path) {
     setProgress(0);
     return uploadPhotos(path, upload, setProgress);
   });
-  return { ...mutation, progress };
+  return { ...mutation, progress, isUnanswered: isUnanswered(mutation.error) };
 }
 
 export const useSendId = () => useUpload('/id-submissions');

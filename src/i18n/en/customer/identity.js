@@ -1,4 +1,187 @@
+import allotment from './allotment';
+
 export default {
+  allotment,
+  browse: 'Browse stores',
+  leave: {
+    title: 'Leave without sending?',
+    message: 'Nothing is kept on this phone, so you would start again.',
+    confirmLabel: 'Leave',
+    cancelLabel: 'Keep going',
+  },
+  shots: {
+    take: 'Take photo',
+    retake: 'Retake',
+    use: 'Use this photo',
+    front: {
+      title: 'Front of your ID',
+      lead: "A driver's license, state ID or passport",
+      question: 'Can you read every word?',
+      tips: [
+        'Flat on a dark surface',
+        'All four corners in the picture',
+        'Good light, with no glare',
+      ],
+      retake: 'Retake the front',
+      refused: "We couldn't use the front of your ID",
+    },
+    back: {
+      title: 'Back of your ID',
+      lead: 'Turn it over to the barcode',
+      question: 'Is the barcode sharp?',
+      tips: [
+        'Shot from straight above',
+        'The whole barcode, clear of your fingers',
+        'For a passport, the photo page again',
+      ],
+      retake: 'Retake the back',
+      refused: "We couldn't use the back of your ID",
+    },
+    selfie: {
+      title: 'Your selfie',
+      lead: 'So that we know the ID is yours',
+      question: 'Is your face clear?',
+      tips: ['Looking at the camera', 'No hat or sunglasses', 'Only you'],
+      retake: 'Retake the selfie',
+      refused: "We couldn't use your selfie",
+    },
+    check: { title: 'Check and send' },
+    photo: {
+      title: 'Photo of your card',
+      lead: 'Show your name, the number and the expiry date.',
+      refused: "We couldn't use the photo of your card",
+    },
+  },
+  upload: {
+    send: 'Send for review',
+    sending: 'Sending… {{percent}}%',
+    reading: 'Checking your photos…',
+    failed: 'Not sent yet',
+    kept: '{{cause}} Your photos are still here.',
+    takeAgain: 'Take it again',
+  },
+  details: {
+    title: 'As on your ID',
+    name: 'Legal name',
+    dob: 'Date of birth',
+    open: {
+      hint: 'These must match your ID. The driver checks them at the door.',
+      action: 'Correct name or birth date',
+    },
+    locked: {
+      hint: 'Now that you are verified, these change only with a new review.',
+      action: 'Change with a new ID',
+    },
+  },
+  id: {
+    title: 'ID verification',
+    step: 'Verify your ID · {{step}} of {{total}}',
+    privacy:
+      'Your photos are stored encrypted, and not kept on this phone. Our reviewers see them, and your driver sees the front.',
+    none: {
+      title: 'Verify your ID',
+      message: 'Three quick photos, about a minute.',
+      action: 'Start',
+    },
+    pending: {
+      title: 'Pending review',
+      message:
+        "A reviewer is checking your photos, and we'll tell you when it's done. Feel free to browse: your cart will keep.",
+      action: 'Send new photos',
+    },
+    rejected: { title: "We couldn't approve your ID", action: 'Retry' },
+    revoked: { title: 'Your ID is no longer approved', action: 'Retry' },
+    valid: {
+      title: "You're verified",
+      message:
+        'Your ID is good through {{date}}. Have it ready at each delivery.',
+      action: 'Send a new ID',
+    },
+    expiring: {
+      title: 'Your ID expires soon',
+      message:
+        'You can reserve deliveries up to {{date}}. Later ones need your new ID.',
+      action: 'Send a new ID',
+    },
+    expired: {
+      title: 'Your ID has expired',
+      message: 'It was good through {{date}}. Reserving needs a current one.',
+      action: 'Send a new ID',
+    },
+    renewal: {
+      pending: 'Your new ID is pending review',
+      willTell: "We'll tell you when it's done.",
+      rejected: "We couldn't approve your new ID",
+    },
+  },
+  card: {
+    title: 'Medical card',
+    intro: 'Registered as a patient?',
+    benefits: [
+      'Order medical-only products',
+      'Use your medical allotment in place of the daily limit',
+      'Pay no adult-use taxes at medical and hybrid stores',
+    ],
+    privacy:
+      'Only our reviewers, the store filling your order and its driver learn that you are a patient.',
+    add: 'Add a card',
+    renew: 'Renew card',
+    retry: 'Retry',
+    through: 'Expiry date {{date}}',
+    allotment: 'See your allotment',
+    ownAllotment: 'Your own allotment',
+    states: {
+      pending: {
+        label: 'Pending review',
+        message:
+          'Until it is approved, adult-use menus, limits and taxes apply.',
+        message_renewal: 'Your current card stays good while this one waits.',
+      },
+      valid: {
+        label: 'Approved',
+        message:
+          'Orders from medical and hybrid stores use the medical program. Show this card at the door.',
+      },
+      expiring: {
+        label: 'Expires soon',
+        message:
+          'Deliveries after its last day count as adult use. Send the renewal as soon as you have it.',
+      },
+      expired: {
+        label: 'Expired',
+        message: 'Adult-use menus, limits and taxes apply until you renew it.',
+      },
+      rejected: {
+        label: 'Not approved',
+        message: 'Adult-use menus, limits and taxes apply for now.',
+        message_renewal: 'Your current card is still good.',
+      },
+      revoked: {
+        label: 'Revoked',
+        message:
+          'Any open medical orders were cancelled. Adult-use menus, limits and taxes apply.',
+      },
+    },
+    removal: {
+      ask: 'Remove card',
+      withdraw: 'Withdraw',
+      title: 'Remove this card?',
+      approved:
+        'Your open medical orders will be cancelled, and adult-use limits and taxes will apply.',
+      other: 'You can send a card again at any time.',
+      confirm: 'Remove',
+      keep: 'Keep it',
+      done: 'Card removed',
+    },
+    form: {
+      title: 'Your medical card',
+      number: 'Registry number',
+      numberHint: 'As printed on the card.',
+      numberKnown: 'Leave this empty to use the number you gave before.',
+      expiry: 'Expiry date',
+      photoMissing: 'Take a photo of your card.',
+    },
+  },
   banner: {
     none: {
       title: 'Verify your ID to reserve',

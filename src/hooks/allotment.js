@@ -1,0 +1,23 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from '../api/client';
+import { useRefreshAccountData } from './notifications';
+
+export const useAllotment = () =>
+  useQuery({
+    queryKey: ['allotment'],
+    queryFn: ({ signal }) => api.get('/allotment', { signal }),
+  });
+
+/** Takes `{ date, flowerEquivG, note }`. */
+export const useNotePurchase = () =>
+  useMutation({
+    mutationFn: body => api.post('/other-purchases', body),
+    onSuccess: useRefreshAccountData(),
+  });
+
+/** Takes the purchase's id. */
+export const useRemovePurchase = () =>
+  useMutation({
+    mutationFn: id => api.delete(`/other-purchases/${id}`),
+    onSuccess: useRefreshAccountData(),
+  });

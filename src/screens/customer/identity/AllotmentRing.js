@@ -1,0 +1,95 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { formatGrams } from '../../../../rules/money.js';
+import { Card, Row, Text } from '../../../components';
+import { radius, space, usePalette } from '../../../theme';
+
+const SIZE = 200;
+const STROKE = 18;
+const RADIUS = (SIZE - STROKE) / 2;
+const AROUND = 2 * Math.PI * RADIUS;
+const COLORS = { usedG: 'primary', reservedG: 'star', remainingG: 'border' };
+
+export const segmentsOf = figures =>
+  ['usedG', 'reservedG'].map(part => ({
+    value: figures[part],
+    color: COLORS[part],
+  }));
+
+const Arc = ({ share, color }) =>
+  share > 0 ? (
+    <Circle
+      cx={SIZE / 2}
+      cy={SIZE / 2}
+      r={RADIUS}
+      fill="none"
+      stroke={color}
+      strokeWidth={STROKE}
+      strokeLinecap="round"
+      strokeDasharray={[share * AROUND, AROUND]}
+      transform={`rotate(-90 ${SIZE / 2} ${SIZE / 2})`}
+    />
+  ) : null;
+
+/** Draws `figures` ({ limitG, usedG, reservedG, remainingG }), and says them in words. */
+const AllotmentRing = ({ figures, caption }) => {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { limitG, usedG, reservedG, remainingG } = figures;
+  const whole = Math.max(limitG, usedG + reservedG);
+
+  return (
+    <Card>
+      <View style={styles.ring}>
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <Svg width={SIZE} height={SIZE}>
+            <Arc share={1} color={palette[COLORS.remainingG]} />
+            <Arc
+              share={reservedG && (usedG + reservedG) / whole}
+              color={palette[COLORS.reservedG]}
+            />
+            <Arc share={usedG / whole} color={palette[COLORS.usedG]} />
+          </Svg>
+        </View>
+        <Text variant="display" center maxFontSizeMultiplier={1.1}>
+          {formatGrams(remainingG)}
+        </Text>
+        <Text variant="label" color="muted" center maxFontSizeMultiplier={1.4}>
+          {t('identity.allotment.leftOf', { limit: formatGrams(limitG) })}
+        </Text>
+      </View>
+      <Text variant="caption" color="muted" center>
+        {caption}
+      </Text>
+      <Row wrap style={styles.legend}>
+        {Object.entries(COLORS).map(([part, color]) => (
+          <View key={part} accessible style={styles.part}>
+            <Row gap={6}>
+              <View style={[styles.dot, { backgroundColor: palette[color] }]} />
+              <Text variant="label" color="muted">
+                {t(`identity.allotment.${part}`)}
+              </Text>
+            </Row>
+            <Text variant="price">{formatGrams(figures[part])}</Text>
+          </View>
+        ))}
+      </Row>
+    </Card>
+  );
+};
+
+export default AllotmentRing;
+
+const styles = StyleSheet.create({
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    marginTop: space.xs,
+  },
+  legend: { justifyContent: 'space-around' },
+  part: { alignItems: 'center', gap: 2 },
+  dot: { width: 10, height: 10, borderRadius: radius.pill },
+});

@@ -1,0 +1,137 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDate } from '../../../../rules/calendar.js';
+import { documentStanding } from '../../../../rules/documentStanding.js';
+import { formatGrams } from '../../../../rules/money.js';
+import {
+  Button,
+  Card,
+  confirm,
+  Icon,
+  KeyValue,
+  Pill,
+  Row,
+  Text,
+  toast,
+} from '../../../components';
+import Gradient from '../../../components/Gradient';
+import { useUser } from '../../../hooks/account';
+import { useHealth } from '../../../hooks/connection';
+import { useRemoveCard } from '../../../hooks/documents';
+import { documentReasonText } from '../../../i18n/documentReasonText';
+import { errorText } from '../../../i18n/errorText';
+import { radius, space, usePalette } from '../../../theme';
+
+const TONES = {
+  pending: 'info',
+  valid: 'success',
+  expiring: 'warning',
+  expired: 'error',
+  rejected: 'error',
+  revoked: 'error',
+};
+
+const Face = ({ card, state }) => {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { legalName } = useUser();
+  return (
+    <Gradient
+      colors={[palette.headerFrom, palette.headerTo]}
+      style={styles.face}
+    >
+      <Row spread wrap>
+        <Icon name="medical-bag" size={28} color="highlight" />
+        <Pill
+          label={t(`identity.card.states.${state}.label`)}
+          tone={TONES[state]}
+        />
+      </Row>
+      <Text variant="title" color="onHeader">
+        {card.maskedNumber}
+      </Text>
+      <View>
+        <Text variant="strong" color="onHeader">
+          {legalName}
+        </Text>
+        <Text variant="caption" color="onHeaderMuted">
+          {t('identity.card.through', { date: formatDate(card.expiresOn) })}
+        </Text>
+      </View>
+    </Gradient>
+  );
+};
+
+/** One card, where it stands, and its removal. `isRenewal`: another is good meanwhile. */
+const HeldCard = ({ card, isRenewal }) => {
+  const { t } = useTranslation();
+  const today = useHealth().data?.today;
+  const remove = useRemoveCard();
+  const isApproved = card.status === 'approved';
+  const standing = card.expired
+    ? 'expired'
+    : documentStanding(card.expiresOn, today);
+  const state = isApproved ? standing : card.status;
+  const isRefused = !isApproved && state !== 'pending';
+
+  const askToRemove = async () => {
+    const question = {
+      title: t('identity.card.removal.title'),
+      message: t(`identity.card.removal.${isApproved ? 'approved' : 'other'}`),
+      confirmLabel: t('identity.card.removal.confirm'),
+      cancelLabel: t('identity.card.removal.keep'),
+      destructive: true,
+    };
+    if (await confirm(question)) {
+      await remove.mutateAsync(card.id).then(
+        () => toast.success(t('identity.card.removal.done')),
+        error => toast.error(errorText(error)),
+      );
+    }
+  };
+
+  return (
+    <Card>
+      <Face card={card} state={state} />
+      {isRefused && (
+        <Text variant="strong" color="error">
+          {documentReasonText(card.reason)}
+        </Text>
+      )}
+      <Text color="muted">
+        {t(`identity.card.states.${state}.message`, {
+          context: isRenewal ? 'renewal' : undefined,
+        })}
+      </Text>
+      {isApproved && card.allotmentG !== null && (
+        <KeyValue
+          label={t('identity.card.ownAllotment')}
+          value={formatGrams(card.allotmentG)}
+        />
+      )}
+      <Button
+        small
+        kind="caution"
+        label={t(
+          `identity.card.removal.${state === 'pending' ? 'withdraw' : 'ask'}`,
+        )}
+        busy={remove.isPending}
+        onPress={askToRemove}
+        style={styles.remove}
+      />
+    </Card>
+  );
+};
+
+export default HeldCard;
+
+const styles = StyleSheet.create({
+  face: {
+    minHeight: 176,
+    justifyContent: 'space-between',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.field,
+  },
+  remove: { alignSelf: 'flex-start' },
+});

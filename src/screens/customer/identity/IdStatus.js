@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../../../rules/calendar.js';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Header,
+  Notice,
+  Screen,
+} from '../../../components';
+import { useUser } from '../../../hooks/account';
+import {
+  useCorrectIdentity,
+  useIds,
+  useIdStanding,
+} from '../../../hooks/documents';
+import { useRefreshAccountData } from '../../../hooks/notifications';
+import { documentReasonText } from '../../../i18n/documentReasonText';
+import DetailsCard from './DetailsCard';
+import { useBrowseStores } from './useBrowseStores';
+
+const LOOKS = {
+  none: { icon: 'card-account-details-outline', tone: 'primary' },
+  pending: { icon: 'clock-outline', tone: 'info' },
+  rejected: { icon: 'alert-circle-outline', tone: 'error' },
+  revoked: { icon: 'shield-off-outline', tone: 'error' },
+  valid: { icon: 'shield-check', tone: 'success' },
+  expiring: { icon: 'calendar-clock-outline', tone: 'warning' },
+  expired: { icon: 'calendar-remove-outline', tone: 'error' },
+};
+
+const IdStatus = ({ onCapture }) => {
+  const { t } = useTranslation();
+  const { legalName, dob, verifyStatus, idExpiresOn, rejectReason } = useUser();
+  const standing = useIdStanding();
+  const { pending, refused } = useIds().data ?? {};
+  const correct = useCorrectIdentity();
+  const browse = useBrowseStores();
+
+  const isApproved = verifyStatus === 'approved';
+  const isRevoked = standing === 'rejected' && refused?.status === 'revoked';
+  const state = isRevoked ? 'revoked' : standing;
+  const isWaiting = standing === 'pending' || (isApproved && pending);
+  const words = t(`identity.id.${state}`, {
+    returnObjects: true,
+    date: idExpiresOn && formatDate(idExpiresOn),
+  });
+  const capture = {
+    label: isWaiting ? t('identity.id.pending.action') : words.action,
+    onPress: onCapture,
+  };
+  const hasNothingToDo = isWaiting || (standing === 'valid' && !refused);
+
+  return (
+    <Screen
+      header={<Header title={t('identity.id.title')} />}
+      footer={<Button {...(hasNothingToDo ? browse : capture)} />}
+      onRefresh={useRefreshAccountData()}
+    >
+      {isApproved && pending && (
+        <Notice
+          icon="clock-outline"
+          title={t('identity.id.renewal.pending')}
+          message={t('identity.id.renewal.willTell')}
+        />
+      )}
+      {isApproved && refused && (
+        <Notice
+          tone="error"
+          title={t('identity.id.renewal.rejected')}
+          message={documentReasonText(refused.reason)}
+        />
+      )}
+      <Card>
+        <EmptyState
+          {...LOOKS[state]}
+          title={words.title}
+          message={words.message ?? documentReasonText(rejectReason)}
+        />
+      </Card>
+      <DetailsCard
+        details={{ legalName, dob }}
+        onSave={correct.mutateAsync}
+        onNewId={isApproved ? onCapture : undefined}
+      />
+      {hasNothingToDo && <Button small kind="quiet" {...capture} />}
+    </Screen>
+  );
+};
+
+export default IdStatus;

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Header,
+  ListRow,
+  QueryState,
+  Screen,
+  Text,
+} from '../../../components';
+import { useUser } from '../../../hooks/account';
+import { useCards } from '../../../hooks/documents';
+import CardForm from './CardForm';
+import HeldCard from './HeldCard';
+import Points from './Points';
+import ShotFrame from './ShotFrame';
+import { useBrowseStores } from './useBrowseStores';
+
+const NoCard = () => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <ShotFrame side="photo" />
+      <Card>
+        <Text variant="heading">{t('identity.card.intro')}</Text>
+        <Points lines={t('identity.card.benefits', { returnObjects: true })} />
+      </Card>
+      <Points quiet icon="lock-outline" lines={[t('identity.card.privacy')]} />
+    </>
+  );
+};
+
+const MedicalCard = ({ navigation }) => {
+  const { t } = useTranslation();
+  const { customerType } = useUser();
+  const cards = useCards();
+  const browse = useBrowseStores();
+  const [wantsForm, setWantsForm] = useState(null);
+  const { approved, pending, refused, isEmpty } = cards.data ?? {};
+
+  // Someone who signed up as a patient starts at the form. It is decided once,
+  // so that a refresh never takes a half-filled form away.
+  if (cards.data && wantsForm === null && !cards.isFetching) {
+    setWantsForm(isEmpty && customerType === 'medical');
+  }
+  if (wantsForm) {
+    const close = () => setWantsForm(false);
+    return <CardForm onSent={close} onCancel={close} />;
+  }
+
+  const next = (refused && 'retry') || (approved && 'renew') || 'add';
+  const openForm = {
+    label: t(`identity.card.${next}`),
+    onPress: () => setWantsForm(true),
+  };
+  return (
+    <Screen
+      header={<Header title={t('identity.card.title')} />}
+      footer={cards.data && <Button {...(pending ? browse : openForm)} />}
+      onRefresh={cards.refetch}
+    >
+      <QueryState query={cards} rows={2}>
+        {isEmpty && <NoCard />}
+        {[refused, pending, approved].filter(Boolean).map(card => (
+          <HeldCard
+            key={card.id}
+            card={card}
+            isRenewal={Boolean(approved && !approved.expired)}
+          />
+        ))}
+        {approved && (
+          <ListRow
+            icon="scale-balance"
+            title={t('identity.card.allotment')}
+            onPress={() => navigation.navigate('Allotment')}
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+};
+
+export default MedicalCard;

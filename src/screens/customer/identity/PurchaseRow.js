@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../../../rules/calendar.js';
+import { formatGrams } from '../../../../rules/money.js';
+import { confirm, IconButton, ListRow, toast } from '../../../components';
+import { useRemovePurchase } from '../../../hooks/allotment';
+import { errorText } from '../../../i18n/errorText';
+
+const ICONS = {
+  order: 'receipt-text-outline',
+  noted: 'store-outline',
+  earlier_account: 'history',
+};
+
+/** One thing that counts. An order opens, and a noted purchase can be removed. */
+const PurchaseRow = ({ entry, style }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const remove = useRemovePurchase();
+  const { id, source, isReserved } = entry;
+  const grams = formatGrams(entry.flowerEquivG);
+  const date = formatDate(entry.date);
+  const place =
+    entry.storeName || entry.note || t(`identity.allotment.sources.${source}`);
+
+  const askToRemove = async () => {
+    const question = t('identity.allotment.removal', {
+      returnObjects: true,
+      grams,
+    });
+    if (await confirm({ ...question, destructive: true })) {
+      remove.mutate(id, { onError: error => toast.error(errorText(error)) });
+    }
+  };
+  const actions = {
+    order: {
+      onPress: () => navigation.navigate('Reservation', { reservationId: id }),
+    },
+    noted: {
+      trailing: (
+        <IconButton
+          kind="quiet"
+          icon="trash-can-outline"
+          label={t('identity.allotment.remove', { grams, date })}
+          disabled={remove.isPending}
+          onPress={askToRemove}
+        />
+      ),
+    },
+  };
+
+  return (
+    <ListRow
+      icon={isReserved ? 'clock-outline' : ICONS[source]}
+      tone={isReserved ? 'warning' : 'primary'}
+      title={t(`identity.allotment.${isReserved ? 'reserved' : 'used'}`, {
+        grams,
+      })}
+      subtitle={[place, entry.code, date].filter(Boolean).join(' · ')}
+      style={style}
+      {...actions[source]}
+    />
+  );
+};
+
+export default PurchaseRow;
