@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { Button, FormError, Sheet, showFailure } from '../../../components';
+import { useSetAllotment } from '../../../hooks/documentReview';
+import AllotmentField, {
+  TYPED_ALLOTMENT,
+  typedAllotmentOf,
+} from './AllotmentField';
+
+const schema = z.object(TYPED_ALLOTMENT);
+
+const AllotmentSheet = ({ card, onClose }) => {
+  const { t } = useTranslation();
+  const change = useSetAllotment(card.id);
+  const form = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: typedAllotmentOf(card),
+  });
+  const save = form.handleSubmit(values =>
+    change.mutate(values, { onError: error => showFailure(form, error) }),
+  );
+  return (
+    <Sheet
+      visible={!change.isSuccess}
+      title={t('reviewer.review.allotment.change')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={change.isPending}
+          onPress={save}
+        />
+      }
+    >
+      <FormError control={form.control} />
+      <AllotmentField control={form.control} />
+    </Sheet>
+  );
+};
+
+export default AllotmentSheet;
