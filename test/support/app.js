@@ -21,12 +21,14 @@
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { persistStore } from 'redux-persist';
 import { saveToken } from '../../src/services/keychain';
+import { cartReplaced } from '../../src/store/cart';
 import { createStore } from '../../src/store/createStore';
 import DataProvider from '../../src/store/DataProvider';
 import { signedIn } from '../../src/store/session';
 import { backend, spawnBackend, stopBackend } from './appBackend';
 import { wire } from './appNetwork';
 import { device } from './device';
+import { savedCart } from './savedCart';
 
 export {
   fireEvent,
@@ -42,7 +44,7 @@ let running = null;
 // Long enough for the saved state to load or be written, which takes a few timers.
 const settle = () => new Promise(resolve => setTimeout(resolve, 20));
 
-async function saveSessionOf(who) {
+async function saveSessionOf(who, cart) {
   const { body: user } = await backend.as(who).get('/me');
   await saveToken(who.token);
   const store = createStore({});
@@ -51,12 +53,15 @@ async function saveSessionOf(who) {
     resolve => (persistor = persistStore(store, null, resolve)),
   );
   store.dispatch(signedIn(user));
+  if (cart) {
+    store.dispatch(cartReplaced(savedCart(cart)));
+  }
   await persistor.flush();
 }
 
-async function launch(element, who) {
+async function launch(element, who, cart) {
   if (who) {
-    await saveSessionOf(who);
+    await saveSessionOf(who, cart);
   }
   running = element;
   device.appState = 'active';
@@ -77,11 +82,12 @@ export async function closeApp() {
   }
 }
 
-export async function renderApp({ as } = {}) {
+/** `cart` is `[[product, qty], ...]`, already added. */
+export async function renderApp({ as, cart } = {}) {
   // Loaded here, so that tests of hooks do not pay for every screen.
   const { default: App } = require('../../App');
   await closeApp();
-  await launch(<App />, as);
+  await launch(<App />, as, cart);
 }
 
 /** Resolves to `{ current }`, which follows the hook through restarts too. */

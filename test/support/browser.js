@@ -11,12 +11,14 @@
 //
 // open() also takes `size: SMALL_PHONE` and Playwright's context options, such as
 // `colorScheme` or `timezoneId`. Cut a phone off with page.context().setOffline(true).
+// `cart: [[product, qty], ...]` starts with those added.
 // A test fails on a console error, an uncaught error or a request to another origin.
 import { expect } from 'expect';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { PHONE } from './browserChecks.js';
+import { savedCart } from './savedCart.js';
 import { startServer } from './server.js';
 
 export { checkScreen, PHONE, SMALL_PHONE } from './browserChecks.js';
@@ -47,7 +49,7 @@ export const launchChromium = () =>
   });
 
 /** What a sign-in leaves in the browser, as version 1 of the saved state. */
-async function savedSessionOf(server, who) {
+async function savedSessionOf(server, who, cart) {
   const { body: user } = await server.as(who).get('/me');
   const session = {
     user,
@@ -56,6 +58,7 @@ async function savedSessionOf(server, who) {
   };
   const saved = {
     session: JSON.stringify(session),
+    ...(cart && { cart: JSON.stringify(savedCart(cart)) }),
     _persist: JSON.stringify({ version: 1, rehydrated: true }),
   };
   const localStorage = [
@@ -99,13 +102,13 @@ export async function startBrowser(t, serverOptions) {
   });
   browser = await launchChromium();
 
-  async function open({ as, size = PHONE, ...options } = {}) {
+  async function open({ as, cart, size = PHONE, ...options } = {}) {
     const context = await browser.newContext({
       viewport: size,
       hasTouch: true,
       locale: 'en-US',
       timezoneId: 'America/New_York',
-      storageState: as && (await savedSessionOf(server, as)),
+      storageState: as && (await savedSessionOf(server, as, cart)),
       ...options,
     });
     context.setDefaultTimeout(20_000);
