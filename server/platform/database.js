@@ -1,6 +1,10 @@
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
 import { postgresDialect, sqliteDialect } from './dialects.js';
+import { shareCommits } from './sharedCommits.js';
+
+const transactionRunners = new WeakMap();
+const waitingForCommit = new WeakMap();
 
 export const databaseFileIn = dataDir => join(dataDir, 'dispensary.sqlite');
 
@@ -11,14 +15,17 @@ export async function openDatabase({ databaseUrl, dataDir }, log) {
         log.warn({ err: error }, 'database connection lost'),
       )
     : sqliteDialect(dataDir ? databaseFileIn(dataDir) : ':memory:');
-  return new Kysely({ dialect });
+  const db = new Kysely({ dialect });
+  transactionRunners.set(
+    db,
+    databaseUrl ? work => db.transaction().execute(work) : shareCommits(db),
+  );
+  return db;
 }
-
-const waitingForCommit = new WeakMap();
 
 export async function transact(db, work) {
   const effects = [];
-  const result = await db.transaction().execute(trx => {
+  const result = await transactionRunners.get(db)(trx => {
     waitingForCommit.set(trx, effects);
     return work(trx);
   });

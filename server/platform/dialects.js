@@ -27,6 +27,8 @@ export function sqliteDialect(file) {
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
+  // Orders rewrite the same pages, so rarer checkpoints copy each of them once.
+  sqlite.pragma('wal_autocheckpoint = 10000');
   const statements = new LRUCache({
     max: MAX_PREPARED,
     memoMethod: text => sqlite.prepare(text),

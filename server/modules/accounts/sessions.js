@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { DAY } from '../../platform/clock.js';
 import { afterCommit } from '../../platform/database.js';
 import { readMeta, writeMeta } from '../../platform/meta.js';
+import { preparedOne } from '../../platform/prepared.js';
 
 // A store's key is a session too, and lasts until it is revoked.
 const LIFETIME_MS = {
@@ -16,6 +17,13 @@ const POLICY_VIOLATION = 1008;
 
 export const forgetExpiredSessions = ({ db, clock }) =>
   db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
+
+const sessionWith = preparedOne((db, tokenHash) =>
+  db
+    .selectFrom('sessions')
+    .select(['ownerId as id', 'role', 'tokenHash', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash),
+);
 
 /** Ending any session changes one stamp in the database, which every process watches. */
 export function createSessions({ db, clock }) {
@@ -72,11 +80,7 @@ export function createSessions({ db, clock }) {
     async find(token) {
       const before = clearings;
       const session = TOKEN.test(token)
-        ? await db
-            .selectFrom('sessions')
-            .select(['ownerId as id', 'role', 'tokenHash', 'expiresAt'])
-            .where('tokenHash', '=', hash('sha256', token))
-            .executeTakeFirst()
+        ? await sessionWith(db, hash('sha256', token))
         : undefined;
       // A session read before a clearing may have ended since.
       if (session && before === clearings) {

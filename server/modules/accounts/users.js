@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isoOf } from '../../platform/clock.js';
 import { isUniqueViolation } from '../../platform/dialects.js';
+import { preparedOne } from '../../platform/prepared.js';
 import { Refusal } from '../../platform/refusal.js';
 
 const ALL_NOTIFICATIONS = {
@@ -9,8 +10,9 @@ const ALL_NOTIFICATIONS = {
   expiryReminders: true,
 };
 
-export const findUser = (db, id) =>
-  db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
+export const findUser = preparedOne((db, id) =>
+  db.selectFrom('users').selectAll().where('id', '=', id),
+);
 
 export const findUserByEmail = (db, email) =>
   db
@@ -47,13 +49,13 @@ export const listClosedUsers = db =>
     .execute();
 
 /** The first lock of any transaction about a customer. */
-export const lockUser = (trx, id) =>
+export const lockUser = preparedOne((trx, id) =>
   trx
     .updateTable('users')
     .set(eb => ({ revision: eb('revision', '+', 1) }))
     .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
 
 /** Locks the caller, whose account may have closed since their session was checked. */
 export async function lockCaller(trx, id) {

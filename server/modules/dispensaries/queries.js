@@ -1,7 +1,10 @@
+import { preparedOne } from '../../platform/prepared.js';
+
 const stores = db => db.selectFrom('dispensaries').selectAll();
 
-export const findStore = (db, id) =>
-  stores(db).where('id', '=', id).executeTakeFirst();
+export const findStore = preparedOne((db, id) =>
+  stores(db).where('id', '=', id),
+);
 
 /** Letter case does not matter in a license number. */
 export const findStoreByLicense = (db, licenseNumber) =>
@@ -19,10 +22,35 @@ export const findStoreByLicense = (db, licenseNumber) =>
 export const listStores = db => stores(db).orderBy('id').execute();
 
 /** Takes the store's lock by raising its menu's version, and gives its row. */
-export const lockStore = (trx, id) =>
+export const lockStore = preparedOne((trx, id) =>
   trx
     .updateTable('dispensaries')
     .set(eb => ({ menuVersion: eb('menuVersion', '+', 1) }))
     .where('id', '=', id)
-    .returningAll()
-    .executeTakeFirst();
+    .returningAll(),
+);
+
+/**
+ * After a restore, versions must pass any that a phone saw since the backup. No store changes a
+ * thousand times a second for long, so the time in milliseconds does.
+ */
+export const outdateCachedStores = (trx, now) =>
+  trx
+    .updateTable('dispensaries')
+    .set(eb => ({
+      menuVersion: eb.fn('max', [eb('menuVersion', '+', 1), eb.val(now)]),
+      infoVersion: eb('infoVersion', '+', 1),
+    }))
+    .execute();
+
+/** Gives the stores that had a secret header. */
+export const forgetFeedHeaders = trx =>
+  trx
+    .updateTable('dispensaries')
+    .set(eb => ({
+      feedHeaderSealed: null,
+      infoVersion: eb('infoVersion', '+', 1),
+    }))
+    .where('feedHeaderSealed', 'is not', null)
+    .returning('licenseNumber')
+    .execute();

@@ -1,4 +1,5 @@
 // This process's copy of the stores and their products, for browsing. Confirm never reads it.
+import { LRUCache } from 'lru-cache';
 import { isoOf } from '../../platform/clock.js';
 import { createProductIndex } from './productIndex.js';
 import {
@@ -9,6 +10,34 @@ import {
 } from './products.js';
 
 const STORE_BATCH = 500;
+
+// Brands, names, sizes and effects repeat across products. Each is kept once.
+const REPEATED_FIELDS = [
+  'name',
+  'brand',
+  'category',
+  'form',
+  'strainType',
+  'sizeLabel',
+  'menuType',
+  'productKey',
+  'variantKey',
+  'updatedAt',
+];
+const texts = new LRUCache({ max: 30_000, memoMethod: text => text });
+const effectLists = new LRUCache({
+  max: 2000,
+  memoMethod: json => JSON.parse(json),
+});
+
+function compactProduct(row, store, profile) {
+  const product = presentProduct(row, store, profile);
+  for (const field of REPEATED_FIELDS) {
+    product[field] &&= texts.memo(product[field]);
+  }
+  product.effects = effectLists.memo(row.effects);
+  return product;
+}
 
 export const menuTopicOf = storeId => `menus:${storeId}`;
 
@@ -32,7 +61,7 @@ export function createCatalog({ db, hub, profile, log }) {
       entry.products.delete(row.id);
     }
     if (!row.retired) {
-      const product = presentProduct(row, store, profile);
+      const product = compactProduct(row, store, profile);
       entry.products.set(row.id, product);
       index.add(product);
     }

@@ -1,41 +1,50 @@
 // A hold is a row, and `products.held` is the sum of a product's rows. Deleting a row is what
 // releases it, so no hold can end twice. Callers lock the store first and pass its new version.
 import { sql } from 'kysely';
+import { prepared } from '../../platform/prepared.js';
 
-async function shiftHeld(trx, lines, sign, { version, now }) {
+const addToHeld = prepared((trx, shifts, { version, now }) => {
+  const cases = shifts.map(
+    ([id, qty]) => sql`when ${id} then cast(${qty} as bigint)`,
+  );
+  return trx
+    .updateTable('products')
+    .set({
+      held: sql`held + case id ${sql.join(cases, sql` `)} end`,
+      version,
+      updatedAt: now,
+    })
+    .where(
+      'id',
+      'in',
+      shifts.map(([id]) => id),
+    );
+});
+
+async function shiftHeld(trx, lines, sign, change) {
   const totals = new Map();
   for (const { productId, qty } of lines) {
     totals.set(productId, (totals.get(productId) ?? 0) + sign * qty);
   }
-  if (totals.size === 0) {
-    return;
+  if (totals.size > 0) {
+    await addToHeld(trx, [...totals], change);
   }
-  const shifts = [...totals].map(
-    ([id, qty]) => sql`when ${id} then cast(${qty} as bigint)`,
-  );
-  await trx
-    .updateTable('products')
-    .set({
-      held: sql`held + case id ${sql.join(shifts, sql` `)} end`,
-      version,
-      updatedAt: now,
-    })
-    .where('id', 'in', [...totals.keys()])
-    .execute();
 }
 
+const insertHolds = prepared((trx, holds) =>
+  trx.insertInto('holds').values(holds),
+);
+
 export async function placeHolds(trx, { id, dispensaryId }, lines, change) {
-  await trx
-    .insertInto('holds')
-    .values(
-      lines.map(({ productId, qty }) => ({
-        reservationId: id,
-        dispensaryId,
-        productId,
-        qty,
-      })),
-    )
-    .execute();
+  await insertHolds(
+    trx,
+    lines.map(({ productId, qty }) => ({
+      reservationId: id,
+      dispensaryId,
+      productId,
+      qty,
+    })),
+  );
   await shiftHeld(trx, lines, 1, change);
 }
 

@@ -7,6 +7,7 @@ import {
   STRAIN_TYPES,
 } from '../../../rules/vocabulary.js';
 import { isoOf } from '../../platform/clock.js';
+import { prepared } from '../../platform/prepared.js';
 
 const amount = z.number().nullable();
 
@@ -80,18 +81,19 @@ export function presentProduct(row, store, profile) {
 }
 
 /** Retired products are included: old carts and receipts still name them. */
-export const findProducts = (db, ids) =>
-  db.selectFrom('products').selectAll().where('id', 'in', ids).execute();
+export const findProducts = prepared((db, ids) =>
+  db.selectFrom('products').selectAll().where('id', 'in', ids),
+);
 
 export const findProduct = async (db, id) => (await findProducts(db, [id]))[0];
 
-export const productsChangedSince = (db, storeId, version) =>
+export const productsChangedSince = prepared((db, storeId, version) =>
   db
     .selectFrom('products')
     .selectAll()
     .where('dispensaryId', '=', storeId)
-    .where('version', '>', version)
-    .execute();
+    .where('version', '>', version),
+);
 
 export const listedProducts = (db, storeId) =>
   db

@@ -1,5 +1,6 @@
 import { isoOf } from '../../platform/clock.js';
 import { afterCommit } from '../../platform/database.js';
+import { preparedOne } from '../../platform/prepared.js';
 
 // The setting that silences each kind. Decisions on an ID or a card always show.
 const SETTING_FOR_KIND = {
@@ -19,6 +20,14 @@ export const presentNotification = row => ({
   createdAt: isoOf(row.createdAt),
 });
 
+const insertOnce = preparedOne((trx, row) =>
+  trx
+    .insertInto('notifications')
+    .values(row)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id'),
+);
+
 /** Written with the change it tells of, and sent once that commits. A repeated `onceKey` is dropped. */
 export async function notify(trx, context, user, message) {
   const settings = JSON.parse(user.notificationSettings);
@@ -28,12 +37,7 @@ export async function notify(trx, context, user, message) {
     silent: Number(settings[SETTING_FOR_KIND[message.kind]] === false),
     createdAt: context.clock.now(),
   };
-  const written = await trx
-    .insertInto('notifications')
-    .values(row)
-    .onConflict(conflict => conflict.column('onceKey').doNothing())
-    .returning('id')
-    .executeTakeFirst();
+  const written = await insertOnce(trx, row);
   if (written) {
     afterCommit(trx, () => context.relay.send({ ...row, id: written.id }));
   }

@@ -1,18 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_ADDRESSES } from '../../../rules/schemas/addresses.js';
 import { transact } from '../../platform/database.js';
+import { preparedOne } from '../../platform/prepared.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { locate } from './locate.js';
 
 const DEFAULT_LABEL = 'Home';
 
-export const findAddress = (db, userId, id) =>
+export const findAddress = preparedOne((db, userId, id) =>
   db
     .selectFrom('addresses')
     .selectAll()
     .where('id', '=', id)
-    .where('userId', '=', userId)
-    .executeTakeFirst();
+    .where('userId', '=', userId),
+);
 
 /** The default first, then the newest. */
 export const listAddresses = (db, userId) =>

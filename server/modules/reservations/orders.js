@@ -1,5 +1,6 @@
 // An "order" is a reservation's row with its receipt and timeline parsed.
 import { OPEN_STATUSES } from '../../../rules/statusMoves.js';
+import { prepared, preparedOne } from '../../platform/prepared.js';
 
 /** The `closedRevision` of an order that has not closed. */
 export const STILL_OPEN = Number.MAX_SAFE_INTEGER;
@@ -24,19 +25,26 @@ export const selectOrders = db => db.selectFrom('reservations').selectAll();
 
 export const readOrders = async query => (await query.execute()).map(toOrder);
 
-export const findOrder = async (db, id) =>
-  toOrder(await selectOrders(db).where('id', '=', id).executeTakeFirst());
+const rowWithId = preparedOne((db, id) =>
+  selectOrders(db).where('id', '=', id),
+);
 
-export const findOrderByKey = async (db, userId, key) =>
-  toOrder(
-    await selectOrders(db)
-      .where('userId', '=', userId)
-      .where('idempotencyKey', '=', key)
-      .executeTakeFirst(),
-  );
+export const findOrder = (db, id) => rowWithId(db, id).then(toOrder);
 
-export const insertOrder = (trx, order) =>
-  trx.insertInto('reservations').values(toColumns(order)).execute();
+const rowWithKey = preparedOne((db, userId, key) =>
+  selectOrders(db)
+    .where('userId', '=', userId)
+    .where('idempotencyKey', '=', key),
+);
+
+export const findOrderByKey = (db, userId, key) =>
+  rowWithKey(db, userId, key).then(toOrder);
+
+const insertRow = prepared((trx, row) =>
+  trx.insertInto('reservations').values(row),
+);
+
+export const insertOrder = (trx, order) => insertRow(trx, toColumns(order));
 
 /** Gives the order as it now stands. */
 export async function updateOrder(trx, order, changes) {
@@ -126,3 +134,12 @@ export async function jobsOf(db, driverId, slotsFrom) {
   );
   return [...older, ...recent];
 }
+
+export const ordersSoldIn = (db, { start, end }) =>
+  selectOrders(db).where('soldAt', '>=', start).where('soldAt', '<', end);
+
+export const timelinesBegunBefore = (db, end) =>
+  db
+    .selectFrom('reservations')
+    .select(['id', 'slotStart', 'timeline'])
+    .where('createdAt', '<', end);

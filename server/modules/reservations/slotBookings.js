@@ -1,15 +1,18 @@
 // How many orders each store's slot holds. Callers lock the store before changing it.
-export async function slotTaken(db, dispensaryId, slotStart) {
-  const row = await db
+import { prepared, preparedOne } from '../../platform/prepared.js';
+
+const bookingOf = preparedOne((db, dispensaryId, slotStart) =>
+  db
     .selectFrom('slotBookings')
     .select('taken')
     .where('slotStart', '=', slotStart)
-    .where('dispensaryId', '=', dispensaryId)
-    .executeTakeFirst();
-  return row?.taken ?? 0;
-}
+    .where('dispensaryId', '=', dispensaryId),
+);
 
-export const shiftSlot = (trx, { dispensaryId, slotStart }, by) =>
+export const slotTaken = async (db, storeId, slotStart) =>
+  (await bookingOf(db, storeId, slotStart))?.taken ?? 0;
+
+const addToSlot = prepared((trx, dispensaryId, slotStart, by) =>
   trx
     .insertInto('slotBookings')
     .values({ dispensaryId, slotStart, taken: by })
@@ -17,8 +20,11 @@ export const shiftSlot = (trx, { dispensaryId, slotStart }, by) =>
       conflict
         .columns(['slotStart', 'dispensaryId'])
         .doUpdateSet(eb => ({ taken: eb('slotBookings.taken', '+', by) })),
-    )
-    .execute();
+    ),
+);
+
+export const shiftSlot = (trx, { dispensaryId, slotStart }, by) =>
+  addToSlot(trx, dispensaryId, slotStart, by);
 
 /** One query. Gives `isFull(storeId, start)` for slots from `from` on, at one store or at all. */
 export async function fullSlots(db, from, storeId) {

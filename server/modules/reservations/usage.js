@@ -2,28 +2,29 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { earliestCountedDate } from '../../../rules/limits.js';
+import { prepared } from '../../platform/prepared.js';
 import { STILL_OPEN } from './orders.js';
 
-const countedOrders = (db, { clock, profile }, userId) =>
+function windowStart({ clock, profile }) {
+  const date = earliestCountedDate(clock.today(), profile);
+  return { date, ms: clock.startOf(date) };
+}
+
+const countedOrders = (db, from, userId) =>
   db
     .selectFrom('reservations')
     .where('userId', '=', userId)
-    .where(
-      'slotStart',
-      '>=',
-      clock.startOf(earliestCountedDate(clock.today(), profile)),
-    )
+    .where('slotStart', '>=', from.ms)
     .where('goods', '!=', 'released');
 
-const countedOthers = (db, { clock, profile }, userId) =>
+const countedOthers = (db, from, userId) =>
   db
     .selectFrom('otherPurchases')
     .where('userId', '=', userId)
-    .where('date', '>=', earliestCountedDate(clock.today(), profile));
+    .where('date', '>=', from.date);
 
-/** One query: `[{program, date, flowerMg, open}]`, summed by day. `open` counts open orders. */
-export const usageByDay = (db, context, userId, exceptOrderId = '') =>
-  countedOrders(db, context, userId)
+const sumsByDay = prepared((db, from, userId, exceptOrderId) =>
+  countedOrders(db, from, userId)
     .where('id', '!=', exceptOrderId)
     .select([
       'program',
@@ -35,18 +36,23 @@ export const usageByDay = (db, context, userId, exceptOrderId = '') =>
     ])
     .groupBy(['program', 'slotDate'])
     .unionAll(
-      countedOthers(db, context, userId).select([
+      countedOthers(db, from, userId).select([
         'program',
         'date',
         'flowerMg',
         sql`0`.as('open'),
       ]),
-    )
-    .execute();
+    ),
+);
+
+/** One query: `[{program, date, flowerMg, open}]`, summed by day. `open` counts open orders. */
+export const usageByDay = (db, context, userId, exceptOrderId = '') =>
+  sumsByDay(db, windowStart(context), userId, exceptOrderId);
 
 /** Each counted purchase, oldest first. `source` is order, noted or earlier_account. */
 export async function usageEntries(db, context, userId) {
-  const orders = await countedOrders(db, context, userId)
+  const from = windowStart(context);
+  const orders = await countedOrders(db, from, userId)
     .select([
       'id',
       'code',
@@ -57,7 +63,7 @@ export async function usageEntries(db, context, userId) {
       'flowerMg',
     ])
     .execute();
-  const others = await countedOthers(db, context, userId)
+  const others = await countedOthers(db, from, userId)
     .select(['id', 'source', 'note', 'program', 'date', 'flowerMg'])
     .execute();
   return [
@@ -95,4 +101,10 @@ export const forgetOldOtherPurchases = ({ db, clock, profile }) =>
   db
     .deleteFrom('otherPurchases')
     .where('date', '<', earliestCountedDate(clock.today(), profile))
+    .execute();
+
+export const forgetCarriedPurchases = trx =>
+  trx
+    .deleteFrom('otherPurchases')
+    .where('licenseHash', 'is not', null)
     .execute();

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { DAY } from '../../platform/clock.js';
 import { PAGE_SIZE, pageOf, readCursor } from '../../platform/paging.js';
+import { prepared } from '../../platform/prepared.js';
 
 const queuePosition = z.tuple([z.int(), z.uuid()]);
 
@@ -14,8 +15,9 @@ export const isInUse = status => status === 'pending' || status === 'approved';
 function documentsIn(table) {
   const all = db => db.selectFrom(table).selectAll();
 
-  const ofUser = (db, userId) =>
-    all(db).where('userId', '=', userId).orderBy('createdAt', 'desc').execute();
+  const ofUser = prepared((db, userId) =>
+    all(db).where('userId', '=', userId).orderBy('createdAt', 'desc'),
+  );
 
   const withStatus = (db, userId, status) =>
     all(db)
@@ -95,5 +97,30 @@ export const medicalCards = documentsIn('medicalCards');
 export async function eraseVerification(trx, userId) {
   for (const table of ['images', 'idSubmissions', 'medicalCards']) {
     await trx.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}
+
+/** Drops every photo, number and keyed hash, and retires the documents in use with `decision`. */
+export async function forgetSealedDocuments(trx, decision) {
+  await trx.deleteFrom('images').execute();
+  const keyedColumns = {
+    idSubmissions: { barcodeSealed: null, licenseHash: null },
+    medicalCards: { numberSealed: null, numberHash: null },
+  };
+  for (const [table, columns] of Object.entries(keyedColumns)) {
+    await trx
+      .updateTable(table)
+      .set({ ...columns, uploadHash: null })
+      .execute();
+    for (const [from, status] of [
+      ['approved', 'revoked'],
+      ['pending', 'rejected'],
+    ]) {
+      await trx
+        .updateTable(table)
+        .set({ ...decision, status, reviewerId: null })
+        .where('status', '=', from)
+        .execute();
+    }
   }
 }
