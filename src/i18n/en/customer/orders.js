@@ -183,7 +183,7 @@ export default {
       unlicensed: '{{name}} is no longer licensed',
       not_delivering: '{{name}} is not delivering',
       hint: 'You can find the same products at another store.',
-      search: 'Search other stores',
+      find: 'See stores that deliver',
     },
     otherStore: {
       title: '{{name}} has the whole order',

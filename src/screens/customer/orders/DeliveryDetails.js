@@ -16,7 +16,7 @@ const DeliveryDetails = ({ order }) => {
 
   const call = async () => {
     if (!(await callPhone(store.phone))) {
-      toast.info(t('orders.detail.dial', store));
+      toast.info(t('orders.detail.dial', { phone: store.phone }));
     }
   };
 
@@ -55,14 +55,14 @@ const DeliveryDetails = ({ order }) => {
           store.phone ? (
             <IconButton
               icon="phone-outline"
-              label={t('orders.detail.call', store)}
+              label={t('orders.detail.call', { name: store.name })}
               onPress={call}
             />
           ) : null
         }
       >
         <Text variant="caption" color="muted">
-          {t('orders.receipt.license', store)}
+          {t('orders.receipt.license', { licenseNumber: store.licenseNumber })}
         </Text>
       </ListRow>
     </>

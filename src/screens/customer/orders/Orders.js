@@ -73,7 +73,8 @@ const Orders = ({ navigation }) => {
       message={t('orders.history.emptyHint')}
       action={{
         label: t('orders.browse'),
-        onPress: () => navigation.navigate('HomeTab', { screen: 'Home' }),
+        onPress: () =>
+          navigation.navigate('HomeTab', { screen: 'Home', pop: true }),
       }}
     />
   );

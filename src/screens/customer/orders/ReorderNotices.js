@@ -53,11 +53,12 @@ const ReorderNotices = ({ draft, onChangeAddress, onQuantities }) => {
           title={t(`orders.reorder.store.${store.status}`, store)}
           message={t('orders.reorder.store.hint')}
           action={{
-            label: t('orders.reorder.store.search'),
+            label: t('orders.reorder.store.find'),
             onPress: () =>
-              navigation.navigate('SearchTab', {
-                screen: 'Search',
-                params: { q: lines[0].previous.nameSnapshot },
+              navigation.navigate('HomeTab', {
+                screen: 'Home',
+                pop: true,
+                params: { deliversToMe: true },
               }),
           }}
         />
@@ -70,7 +71,9 @@ const ReorderNotices = ({ draft, onChangeAddress, onQuantities }) => {
           action={
             address
               ? {
-                  label: t('orders.reorder.addressGone.use', address),
+                  label: t('orders.reorder.addressGone.use', {
+                    label: address.label,
+                  }),
                   onPress: () => draft.chooseAddress(address),
                 }
               : {

@@ -46,7 +46,7 @@ export function receiptText(t, order) {
       t('orders.detail.title', order),
       store.name,
       store.address,
-      t('orders.receipt.license', store),
+      t('orders.receipt.license', { licenseNumber: store.licenseNumber }),
     ],
     asText([
       {
