@@ -1,5 +1,16 @@
 // The decision at the door. The driver's phone makes it with no signal, and the server makes it again.
+import { addDays } from './calendar.js';
 import { checkId } from './idCheck.js';
+import { isAtDoorStage } from './statusMoves.js';
+
+/** What a store never sees of an order, and a driver no longer sees once it has closed. */
+export const WITHOUT_CUSTOMER = {
+  userId: null,
+  addressId: null,
+  address: null,
+  customer: null,
+  door: null,
+};
 
 /**
  * `sale` is what the driver entered. `failures` forces a refusal; `missing` names what
@@ -25,4 +36,33 @@ export function judgeSale(
     failures,
     missing: Object.keys(lacks).filter(code => lacks[code]),
   };
+}
+
+const DAY_MS = 86_400_000;
+
+/** The state's date at `now`, from what the server said of it while there was a signal. */
+export function dateAtDoor({ today, tomorrowStartsAt }, now) {
+  const sinceMidnight = now - Date.parse(tomorrowStartsAt);
+  return sinceMidnight < 0
+    ? today
+    : addDays(today, 1 + Math.floor(sinceMidnight / DAY_MS));
+}
+
+/** The job as it will be once the server has `report`. A closed job keeps nothing of its customer. */
+export function afterReport(job, report) {
+  if (!isAtDoorStage(job.status)) {
+    return job;
+  }
+  if (report.status === 'arrived') {
+    return job.status === 'arrived' ? job : { ...job, status: 'arrived' };
+  }
+  const outcome =
+    report.status === 'completed'
+      ? {
+          goods: 'sold',
+          collectedCents: report.collectedCents,
+          payMethod: report.payMethod,
+        }
+      : { refuseReason: report.reason };
+  return { ...job, ...WITHOUT_CUSTOMER, ...outcome, status: report.status };
 }

@@ -49,6 +49,10 @@ export const canChangeSlot = status =>
 
 export const isAtDoorStage = status => ['en_route', 'arrived'].includes(status);
 
+/** Goods that left the store for an order that ended unsold. */
+export const mustGoBack = ({ status, goods }) =>
+  !isOpen(status) && goods === 'out';
+
 const HOUR_MS = 3_600_000;
 
 /** A one-hour slot, then two hours of grace. */
@@ -65,11 +69,14 @@ export const REFUSAL_REASONS = [
   'id_expired',
   'impaired',
 ];
-export const CANCEL_REASONS = [
+export const DECLINE_REASONS = [
   'out_of_stock',
   'store_closed',
   'no_driver',
   'bad_address',
+];
+export const CANCEL_REASONS = [
+  ...DECLINE_REASONS,
   'id_revoked',
   'card_revoked',
   'card_removed',

@@ -1,11 +1,29 @@
+import { useDoorKeeper, useReturnCount } from '../hooks/jobs';
+import { useOutboxSender } from '../hooks/outbox';
 import screens from '../screens/driver/screens';
 import RoleTabs from './RoleTabs';
 
 const TABS = [
   { name: 'JobsTab', root: 'Jobs', icon: 'truck-delivery' },
-  { name: 'ReturnsTab', root: 'Returns', icon: 'archive-arrow-down' },
+  {
+    name: 'ReturnsTab',
+    root: 'Returns',
+    icon: 'archive-arrow-down',
+    useCount: useReturnCount,
+  },
 ];
 
-const DriverTabs = () => <RoleTabs tabs={TABS} screens={screens} />;
+const DoorWork = () => {
+  useOutboxSender();
+  useDoorKeeper();
+  return null;
+};
+
+const DriverTabs = () => (
+  <>
+    <DoorWork />
+    <RoleTabs tabs={TABS} screens={screens} />
+  </>
+);
 
 export default DriverTabs;

@@ -8,7 +8,7 @@ export const DIRECTIONS_APPS = ['device', 'google', 'waze'];
 const geoLabel = name =>
   encodeURIComponent(name).replace(/\(/g, '%28').replace(/\)/g, '%29');
 
-/** The link to a place for an app on 'ios', 'android' or 'web'. */
+/** The link to a place for an app on 'ios', 'android' or 'web'. With no `lat`, the app looks up `name`. */
 export const directionsLink = ({
   app = 'device',
   platform,
@@ -16,15 +16,18 @@ export const directionsLink = ({
   lng,
   name,
 }) => {
-  const point = `${lat},${lng}`;
+  const isPinned = lat !== undefined;
+  const point = isPinned ? `${lat},${lng}` : geoLabel(name);
   if (app === 'waze') {
-    return `https://waze.com/ul?ll=${point}&navigate=yes`;
+    return `https://waze.com/ul?${isPinned ? 'll' : 'q'}=${point}&navigate=yes`;
   }
   if (app === 'device' && platform === 'ios') {
     return `https://maps.apple.com/?daddr=${point}`;
   }
   if (app === 'device' && platform === 'android') {
-    return `geo:${point}?q=${point}${name ? `(${geoLabel(name)})` : ''}`;
+    return isPinned
+      ? `geo:${point}?q=${point}${name ? `(${geoLabel(name)})` : ''}`
+      : `geo:0,0?q=${point}`;
   }
   return `https://www.google.com/maps/dir/?api=1&destination=${point}`;
 };

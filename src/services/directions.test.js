@@ -25,6 +25,17 @@ test.each([
   expect(directionsLink({ ...store, app, platform })).toBe(link);
 });
 
+test.each([
+  ['device', 'ios', 'https://maps.apple.com/?daddr=9%20Elm%20St'],
+  ['device', 'android', 'geo:0,0?q=9%20Elm%20St'],
+  ['waze', 'ios', 'https://waze.com/ul?q=9%20Elm%20St&navigate=yes'],
+])(
+  'the %s link on %s looks up an address with no point',
+  (app, platform, link) => {
+    expect(directionsLink({ name: '9 Elm St', app, platform })).toBe(link);
+  },
+);
+
 test('a place with no name gets no label', () => {
   expect(directionsLink({ platform: 'android', lat: 1, lng: 2 })).toBe(
     'geo:1,2?q=1,2',

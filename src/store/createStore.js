@@ -20,6 +20,8 @@ const slices = combineReducers({
   clock,
 });
 
+export const SAVED_AT = { key: 'app', storage };
+
 const SAVED = [
   'session',
   'cart',
@@ -44,8 +46,7 @@ export const createStore = services =>
   configureStore({
     reducer: persistReducer(
       {
-        key: 'app',
-        storage,
+        ...SAVED_AT,
         whitelist: SAVED,
         // The default gives up on a slow disk, then saves over what it holds.
         timeout: 0,

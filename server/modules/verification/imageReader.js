@@ -144,6 +144,8 @@ export function createImageReader({
   return {
     /** An upright JPEG of at most 2,000 pixels a side, with no location or other metadata. */
     reencode: bytes => ask('reencode', bytes),
+    /** A JPEG small enough for a phone to keep many of. */
+    shrink: bytes => ask('shrink', bytes),
     /** `{ name, dob, expiresOn, issuer, number }` from the barcode, or null if none can be read. */
     readLicense: bytes => ask('readLicense', bytes),
     close: () => workers.forEach(worker => worker.stop()),

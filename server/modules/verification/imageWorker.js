@@ -10,6 +10,7 @@ import { tiltOf } from './tilt.js';
 
 const LONG_SIDE = 2000;
 const JPEG_QUALITY = 85;
+const POCKET = { side: 1000, quality: 65 };
 // zxing misses a dense barcode that is 2 degrees off level. After the measured tilt it gets these
 // turns, for photos whose background misleads the measurement.
 const SPARE_TURNS = [0, 3, -3, 6, -6, 9, -9];
@@ -38,9 +39,9 @@ prepareZXingModule({
   },
 });
 
-const upright = bytes =>
+const upright = (bytes, side = LONG_SIDE) =>
   sharp(bytes, { autoOrient: true, failOn: 'error' })
-    .resize(LONG_SIDE, LONG_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' });
 
 const rawPixels = image => image.raw().toBuffer({ resolveWithObject: true });
@@ -74,6 +75,8 @@ async function readLicense(bytes) {
 const tasks = {
   readLicense,
   reencode: bytes => upright(bytes).jpeg({ quality: JPEG_QUALITY }).toBuffer(),
+  shrink: bytes =>
+    upright(bytes, POCKET.side).jpeg({ quality: POCKET.quality }).toBuffer(),
 };
 
 async function answer({ task, bytes }) {

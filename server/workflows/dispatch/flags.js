@@ -1,7 +1,7 @@
 // Warnings for the reviewer. They are worked out when read, so they clear themselves.
 import { isLicensedOn } from '../../../rules/licensing.js';
 import { SLOT_MS } from '../../../rules/slots.js';
-import { isOpen } from '../../../rules/statusMoves.js';
+import { isOpen, mustGoBack } from '../../../rules/statusMoves.js';
 import { listStaff } from '../../modules/accounts/index.js';
 import { isWithinDeliveryHours } from '../../modules/dispensaries/index.js';
 import { shortReservationIds } from '../../modules/menus/holds.js';
@@ -27,7 +27,7 @@ const CHECKS = {
     order.goods === 'held' && !isServed(order),
   driver_disabled: ({ status, driverId }, { disabled }) =>
     isOpen(status) && disabled.has(driverId),
-  to_return: ({ status, goods }) => !isOpen(status) && goods === 'out',
+  to_return: mustGoBack,
 };
 
 export const FLAGS = Object.keys(CHECKS);

@@ -21,6 +21,8 @@ export const feedSchema = z.strictObject({
   refreshedAt: instant.nullable().describe('The time of the menu’s source.'),
   lastSuccessAt: instant.nullable(),
   lastErrorAt: instant.nullable(),
+  lastSuccessLabel: z.string().nullable(),
+  lastErrorLabel: z.string().nullable(),
   lastError: z.string().nullable(),
   rejectedRows: z.int().describe('At the last success.'),
   firstRejection: z.string().nullable(),
@@ -36,9 +38,10 @@ function statusOf({ lastSuccessAt, lastErrorAt }, isStale) {
   return isStale ? 'stale' : 'ok';
 }
 
-function presentFeed(store, record, now) {
+function presentFeed(store, record, clock) {
+  const labelOf = ms => (ms ? clock.labelOf(ms) : null);
   const { feedUrl, menuRefreshedAt } = store;
-  const isStale = now - (menuRefreshedAt ?? 0) > STALE_AFTER_MS;
+  const isStale = clock.now() - (menuRefreshedAt ?? 0) > STALE_AFTER_MS;
   return {
     dispensaryId: store.id,
     dispensaryName: store.name,
@@ -49,6 +52,8 @@ function presentFeed(store, record, now) {
     refreshedAt: isoOf(menuRefreshedAt),
     lastSuccessAt: isoOf(record.lastSuccessAt),
     lastErrorAt: isoOf(record.lastErrorAt),
+    lastSuccessLabel: labelOf(record.lastSuccessAt),
+    lastErrorLabel: labelOf(record.lastErrorAt),
     lastError: record.lastError ?? null,
     rejectedRows: record.rejectedRows ?? 0,
     firstRejection: record.firstRejection ?? null,
@@ -61,7 +66,7 @@ export async function listFeeds({ db, clock }) {
   return (await listStores(db))
     .filter(store => isLicensedOn(store, clock.today()))
     .filter(store => store.feedUrl || store.menuRefreshedAt)
-    .map(store => presentFeed(store, records.get(store.id) ?? {}, clock.now()))
+    .map(store => presentFeed(store, records.get(store.id) ?? {}, clock))
     .sort(
       (a, b) =>
         WORST_FIRST.indexOf(a.status) - WORST_FIRST.indexOf(b.status) ||

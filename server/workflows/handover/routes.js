@@ -8,6 +8,7 @@ import {
 } from '../../modules/verification/index.js';
 import { HOUR } from '../../platform/clock.js';
 import { emptyResponse, idParams } from '../../platform/http.js';
+import { jpegAnswer } from '../../platform/openapi.js';
 import { spendAttempt } from '../../platform/rateLimit.js';
 import { found } from '../../platform/refusal.js';
 import { presentOrderTo, visibleTo } from '../orders/presenting.js';
@@ -41,8 +42,9 @@ export function handoverRoutes(app, context) {
       config: { access: STAFF },
       schema: {
         summary:
-          'The front of the customer’s approved ID, as a JPEG, while the job is open',
+          'The front of the customer’s approved ID, as a small JPEG, while the job is open',
         params: idParams,
+        ...jpegAnswer,
       },
     },
     async (request, reply) => {
@@ -51,7 +53,9 @@ export function handoverRoutes(app, context) {
         (await openJob(request)).userId,
         request.user,
       );
-      return reply.type('image/jpeg').send(photo);
+      return reply
+        .type('image/jpeg')
+        .send(await context.imageReader.shrink(found(photo, 'ID photo')));
     },
   );
 
@@ -61,7 +65,7 @@ export function handoverRoutes(app, context) {
       config: { access: ['driver'] },
       schema: {
         summary: 'Read the barcode in a multipart `photo`. Nothing is stored',
-        consumes: ['multipart/form-data'],
+        upload: { photos: ['photo'] },
         params: idParams,
         response: { 200: scanSchema },
       },
@@ -95,11 +99,9 @@ export function handoverRoutes(app, context) {
       },
     },
     async ({ user, params, body }, reply) =>
-      reply
-        .code(201)
-        .send({
-          sentToReviewer: await reportFromDoor(context, user, params.id, body),
-        }),
+      reply.code(201).send({
+        sentToReviewer: await reportFromDoor(context, user, params.id, body),
+      }),
   );
 
   app.post(

@@ -32,6 +32,8 @@ const FOR_DRIVER = {
   expired: ['Job expired', 'has expired. Bring back anything you picked up.'],
 };
 
+const CLOSED_FOR_DRIVER = ['Job closed', 'was closed by a reviewer.'];
+
 const messageAbout = (order, kind, [title, rest]) => ({
   kind,
   title,
@@ -63,7 +65,9 @@ export async function tellDriver(trx, context, order, words) {
 
 export async function announceStatus(trx, context, order, customer) {
   await tellCustomer(trx, context, order, customer, FOR_CUSTOMER[order.status]);
-  if (FOR_DRIVER[order.status]) {
-    await tellDriver(trx, context, order, FOR_DRIVER[order.status]);
+  const isByReviewer = order.timeline.at(-1).actor === 'reviewer';
+  const words = FOR_DRIVER[order.status] ?? (isByReviewer && CLOSED_FOR_DRIVER);
+  if (words) {
+    await tellDriver(trx, context, order, words);
   }
 }

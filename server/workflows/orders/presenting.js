@@ -1,6 +1,7 @@
 // What each role may see of an order.
 import { addDays } from '../../../rules/calendar.js';
 import { numberEnding } from '../../../rules/documentNumbers.js';
+import { WITHOUT_CUSTOMER } from '../../../rules/handover.js';
 import { gramsOf } from '../../../rules/limits.js';
 import { slotAt } from '../../../rules/slots.js';
 import { standingOn } from '../../../rules/standing.js';
@@ -77,8 +78,6 @@ export function presentOrder(context, order) {
   };
 }
 
-const WITHOUT_CUSTOMER = { userId: null, addressId: null, address: null };
-
 /** All that a phone needs to decide a handover with no signal. */
 async function doorFacts(context, order, customer) {
   const { clock, profile, db } = context;
@@ -99,7 +98,7 @@ async function doorFacts(context, order, customer) {
 async function presentToStaff(context, viewer, order, customer) {
   const shown = presentOrder(context, order);
   if (viewer.role === 'driver' && !isOpen(order.status)) {
-    return { ...shown, ...WITHOUT_CUSTOMER, customer: null, door: null };
+    return { ...shown, ...WITHOUT_CUSTOMER };
   }
   return {
     ...shown,

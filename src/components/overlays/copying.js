@@ -1,5 +1,5 @@
 import i18next from '../../i18n';
-import { copyText } from '../../services/sharing';
+import { callPhone, copyText } from '../../services/sharing';
 import { confirm } from './dialogs';
 import { toast } from './toast';
 
@@ -21,5 +21,11 @@ export async function offerToCopy(title, text) {
   };
   if (await confirm(question)) {
     await copyAndTell(text);
+  }
+}
+
+export async function callOrCopy(phone) {
+  if (!(await callPhone(phone))) {
+    await offerToCopy(i18next.t('device.callFailed'), phone);
   }
 }

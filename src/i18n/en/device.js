@@ -38,6 +38,7 @@ export default {
       waze: 'Waze',
     },
   },
+  callFailed: "This device can't place the call",
   copy: {
     action: 'Copy',
     done: 'Copied',

@@ -1,0 +1,94 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatCents } from '../../../rules/money.js';
+import { REFUSAL_REASONS } from '../../../rules/statusMoves.js';
+import Button from '../Button';
+import Card from '../Card';
+import FormError from '../form/FormError';
+import Header from '../Header';
+import KeyValue from '../KeyValue';
+import Notice from '../Notice';
+import { confirm } from '../overlays/dialogs';
+import Screen from '../Screen';
+import ReasonSheet from './ReasonSheet';
+import IdFields from './sale/IdFields';
+import PaymentFields, { ChangeDue } from './sale/PaymentFields';
+import { useSaleForm } from './sale/useSaleForm';
+
+/**
+ * A whole screen that ends an arrived `order`: the ID, then the payment, or a
+ * refusal at either step. `renderIntro(form)` goes above the ID's fields.
+ */
+const SaleForm = ({ order, eyebrow, renderIntro, onOutcome }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { form, step, setStep, submit, today } = useSaleForm(order, onOutcome);
+  const [isRefusing, setRefusing] = useState(false);
+  const { control, formState } = form;
+  const isPaying = step === 'payment';
+
+  usePreventRemove(formState.isDirty, async ({ data }) => {
+    const question = t('driver.sale.leave', { returnObjects: true });
+    if (isPaying) {
+      setStep('id');
+    } else if (await confirm({ ...question, destructive: true })) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return (
+    <Screen
+      key={step}
+      header={
+        <Header eyebrow={eyebrow} title={t(`driver.sale.titles.${step}`)} />
+      }
+      footer={
+        <>
+          {isPaying && <ChangeDue control={control} />}
+          <FormError control={control} />
+          <Button
+            label={t(`driver.sale.submit.${step}`)}
+            busy={formState.isSubmitting}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {isPaying ? (
+        <>
+          <Notice tone="success" title={t('driver.sale.passed')} />
+          <Card>
+            <KeyValue
+              strong
+              label={t('driver.amountDue')}
+              value={formatCents(order.totalCents)}
+            />
+          </Card>
+          <PaymentFields form={form} totalCents={order.totalCents} />
+        </>
+      ) : (
+        <>
+          {renderIntro(form)}
+          <IdFields form={form} order={order} today={today} onSubmit={submit} />
+        </>
+      )}
+      <Button
+        kind="caution"
+        icon="hand-back-left-outline"
+        label={t('driver.sale.cannotDeliver')}
+        onPress={() => setRefusing(true)}
+      />
+      <ReasonSheet
+        visible={isRefusing}
+        title={t('driver.sale.refusalTitle')}
+        reasons={REFUSAL_REASONS}
+        submitLabel={t('driver.sale.refuse')}
+        onReason={reason => onOutcome({ status: 'refused', reason })}
+        onClose={() => setRefusing(false)}
+      />
+    </Screen>
+  );
+};
+
+export default SaleForm;

@@ -1,0 +1,90 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  asTypedCents,
+  changeDue,
+  likelyCash,
+  parseTypedCents,
+} from '../../../../rules/doorEntry.js';
+import { formatCents } from '../../../../rules/money.js';
+import { PAY_METHODS } from '../../../../rules/vocabulary.js';
+import ChipRow from '../../ChipRow';
+import ChoiceField from '../../form/ChoiceField';
+import TextField from '../../form/TextField';
+import KeyValue from '../../KeyValue';
+
+const ICONS = { cash: 'cash', debit: 'credit-card-outline' };
+const MONEY = { inputMode: 'decimal', icon: 'currency-usd' };
+
+export const ChangeDue = ({ control }) => {
+  const { t } = useTranslation();
+  const entry = useWatch({ control });
+  const cents = entry.payMethod === 'cash' ? changeDue(entry) : null;
+  return cents === null || cents < 0 ? null : (
+    <KeyValue
+      strong
+      label={t('driver.sale.changeDue')}
+      value={formatCents(cents)}
+    />
+  );
+};
+
+const PaymentFields = ({ form: { control, setValue }, totalCents }) => {
+  const { t } = useTranslation();
+  const { payMethod, collected, cash } = useWatch({ control });
+  const cents = parseTypedCents(collected) ?? totalCents;
+  return (
+    <>
+      <ChoiceField
+        chips
+        control={control}
+        name="payMethod"
+        label={t('driver.sale.payMethod')}
+        options={PAY_METHODS.map(value => ({
+          value,
+          icon: ICONS[value],
+          label: t(`driver.payMethods.${value}`),
+        }))}
+      />
+      {payMethod === 'cash' && (
+        <>
+          <TextField
+            control={control}
+            name="cash"
+            label={t('driver.sale.cash')}
+            {...MONEY}
+          />
+          <ChipRow
+            wrap
+            label={t('driver.sale.likelyCash')}
+            value={parseTypedCents(cash)}
+            options={likelyCash(cents).map(value => ({
+              value,
+              label: formatCents(value),
+            }))}
+            onChange={value =>
+              setValue('cash', asTypedCents(value), { shouldValidate: true })
+            }
+          />
+        </>
+      )}
+      <TextField
+        control={control}
+        name="collected"
+        label={t('driver.sale.collected')}
+        hint={t('driver.sale.collectedHint')}
+        selectTextOnFocus
+        {...MONEY}
+      />
+      {cents !== totalCents && (
+        <TextField
+          control={control}
+          name="reason"
+          label={t('driver.sale.amountReason')}
+        />
+      )}
+    </>
+  );
+};
+
+export default PaymentFields;

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../../../rules/calendar.js';
+import { asTypedCents, saleOfEntry } from '../../../../rules/doorEntry.js';
+import { dateAtDoor, judgeSale } from '../../../../rules/handover.js';
+import {
+  idEntrySchema,
+  paymentEntrySchema,
+} from '../../../../rules/schemas/handover.js';
+import { useServerClock } from '../../../hooks/clock';
+import { showFailure } from '../../form/FormError';
+import { confirm } from '../../overlays/dialogs';
+
+/** The steps 'id' and 'payment'. `onOutcome` gets the sale or the refusal, and may reject. */
+export function useSaleForm(order, onOutcome) {
+  const { t } = useTranslation();
+  const now = useServerClock();
+  const [step, setStep] = useState('id');
+  const { door, program, totalCents } = order;
+  const today = () => dateAtDoor(door, now());
+  const form = useForm({
+    resolver: (...input) =>
+      zodResolver(step === 'id' ? idEntrySchema(today()) : paymentEntrySchema)(
+        ...input,
+      ),
+    defaultValues: {
+      idName: '',
+      idDob: '',
+      idExpiresOn: '',
+      registryCardChecked: false,
+      payMethod: null,
+      collected: asTypedCents(totalCents),
+      cash: '',
+      reason: '',
+    },
+  });
+
+  // A typo must not end a sale, so the entry is read back first.
+  async function readBack(sale, { age, failures }) {
+    const entry = t('driver.sale.readBack.entry', {
+      name: sale.idName,
+      dob: formatDate(sale.idDob),
+      expiry: formatDate(sale.idExpiresOn),
+      age,
+    });
+    const isRight = await confirm({
+      title: t(`driver.sale.failures.${failures[0]}`, door),
+      message: `${entry}\n\n${t('driver.sale.readBack.question')}`,
+      confirmLabel: t('driver.sale.readBack.refuse'),
+      cancelLabel: t('driver.sale.readBack.correct'),
+      destructive: true,
+    });
+    return isRight
+      ? onOutcome({ status: 'refused', reason: failures[0] })
+      : setStep('id');
+  }
+
+  // The ID is judged at both steps, since midnight can pass between them.
+  async function advance(entry) {
+    const sale = saleOfEntry(entry);
+    const verdict = judgeSale(sale, {
+      customer: { legalName: order.customer.legalName, dob: door.dob },
+      minimumAge: door.minimumAge,
+      today: today(),
+      program,
+      totalCents,
+    });
+    const ask = (code, field) =>
+      form.setError(field, { message: t(`driver.sale.missing.${code}`) });
+    if (verdict.failures.length > 0) {
+      await readBack(sale, verdict);
+    } else if (verdict.missing.includes('card_check_required')) {
+      ask('card_check_required', 'registryCardChecked');
+    } else if (step === 'id') {
+      setStep('payment');
+    } else if (verdict.missing.includes('amount_reason_required')) {
+      ask('amount_reason_required', 'reason');
+    } else {
+      const isTotal = sale.collectedCents === totalCents;
+      await onOutcome({ ...sale, reason: isTotal ? null : sale.reason });
+    }
+  }
+
+  const submit = form.handleSubmit(entry =>
+    advance(entry).catch(error => showFailure(form, error)),
+  );
+
+  return { form, step, setStep, submit, today: today() };
+}

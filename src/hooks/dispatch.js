@@ -1,0 +1,64 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { api } from '../api/client';
+import { usePagedList } from './pagedList';
+
+const BOARD_REFRESH_MS = 5000;
+const FEEDS_REFRESH_MS = 15_000;
+
+// Flags such as "late" come with time alone, so these are read again while on screen.
+function useLive(refetchInterval) {
+  return { refetchInterval, subscribed: useIsFocused() };
+}
+
+const reading =
+  path =>
+  ({ signal }) =>
+    api.get(path, { signal });
+
+export const useBoard = () =>
+  usePagedList({
+    queryKey: ['dispatch', 'board'],
+    path: '/dispatch',
+    ...useLive(BOARD_REFRESH_MS),
+  });
+
+export const useBoardOrder = id =>
+  useQuery({
+    queryKey: ['dispatch', 'order', id],
+    queryFn: reading(`/dispatch/${id}`),
+    ...useLive(BOARD_REFRESH_MS),
+  });
+
+export const useDrivers = () =>
+  useQuery({ queryKey: ['dispatch', 'drivers'], queryFn: reading('/drivers') });
+
+export const useFeeds = () =>
+  useQuery({
+    queryKey: ['feeds'],
+    queryFn: reading('/feeds'),
+    ...useLive(FEEDS_REFRESH_MS),
+  });
+
+function useBoardChange(path) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: body => api.post(path, body),
+    // After a failure too, which mostly means that someone else got there first.
+    onSettled: () => queryClient.invalidateQueries({ queryKey: ['dispatch'] }),
+  });
+}
+
+/** Takes `{ status, ... }`. */
+export const useMoveOrder = id => useBoardChange(`/reservations/${id}/status`);
+
+/** Takes `{ driverId }`. */
+export const useAssignDriver = id =>
+  useBoardChange(`/reservations/${id}/driver`);
+
+export const useReturnOrder = id =>
+  useBoardChange(`/reservations/${id}/return`);
+
+/** Takes `{ wasSold }`. */
+export const useSettleReport = id =>
+  useBoardChange(`/door-reports/${id}/resolution`);

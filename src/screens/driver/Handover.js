@@ -1,0 +1,86 @@
+import { useTranslation } from 'react-i18next';
+import { isOpen } from '../../../rules/statusMoves.js';
+import { Button, Card, Header, Screen, Skeleton, Text } from '../../components';
+import Outcome from '../../components/orders/Outcome';
+import SaleForm from '../../components/orders/SaleForm';
+import PrivatePhoto from '../../components/PrivatePhoto';
+import { useDoorPhoto, useJob } from '../../hooks/jobs';
+import { useDoorReport } from '../../hooks/outbox';
+import IdScanner from './IdScanner';
+import JobMissing from './JobMissing';
+import OutboxNotices from './OutboxNotices';
+
+const WhoToExpect = ({ job }) => {
+  const { t } = useTranslation();
+  const photo = useDoorPhoto(job.id);
+  return (
+    <Card>
+      <Text variant="heading">{job.customer.legalName}</Text>
+      {Boolean(photo.data) && (
+        <PrivatePhoto
+          uri={photo.data}
+          label={t('driver.handover.photo')}
+          height={170}
+        />
+      )}
+      <Text variant="caption" color="muted">
+        {photo.data || photo.isFetching
+          ? t('driver.handover.compare')
+          : t('driver.handover.noPhoto')}
+      </Text>
+    </Card>
+  );
+};
+
+const Handover = ({ navigation, route }) => {
+  const { t } = useTranslation();
+  const { reservationId } = route.params;
+  const query = useJob(reservationId);
+  const job = query.data;
+  const report = useDoorReport(job);
+  if (!job) {
+    return <JobMissing query={query} jobId={reservationId} />;
+  }
+  const eyebrow = t('driver.job.title', { code: job.code });
+
+  if (isOpen(job.status)) {
+    const renderIntro = form => (
+      <>
+        <OutboxNotices jobId={job.id} problemsOnly />
+        <WhoToExpect job={job} />
+        <IdScanner jobId={job.id} form={form} />
+      </>
+    );
+    return (
+      <SaleForm
+        order={job}
+        eyebrow={eyebrow}
+        renderIntro={renderIntro}
+        onOutcome={report.mutateAsync}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={<Header eyebrow={eyebrow} title={t('driver.handover.title')} />}
+      footer={
+        <Button
+          label={t('driver.job.toJobs')}
+          busy={report.isPending}
+          onPress={() => navigation.popToTop()}
+        />
+      }
+    >
+      {report.isPending ? (
+        <Skeleton rows={1} />
+      ) : (
+        <>
+          <Outcome order={job} large />
+          <OutboxNotices jobId={job.id} />
+        </>
+      )}
+    </Screen>
+  );
+};
+
+export default Handover;
