@@ -3,33 +3,14 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { PUBLIC, controlAccess } from './platform/access.js';
 import { sendError, applyHttpConventions } from './platform/http.js';
+import { swaggerOptions } from './platform/openapi.js';
 import { socketOptions } from './platform/phoenix.js';
 import { webApp } from './platform/webApp.js';
 import { ROUTES } from './routes.js';
 
 const MAX_JSON_BYTES = 64 * 1024;
-
-const openapi = {
-  openapi: '3.1.0',
-  info: { title: 'Dispensary Delivery', version: '1' },
-  components: {
-    securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
-  },
-};
-
-function describeRoute(document) {
-  const { schema = {}, url } = jsonSchemaTransform(document);
-  const access = document.route.config?.access;
-  const signedIn = Array.isArray(access) && {
-    security: [{ bearer: [] }],
-    description:
-      `For: ${access.join(', ')}. ${schema.description ?? ''}`.trim(),
-  };
-  return { url, schema: { ...schema, ...signedIn } };
-}
 
 async function api(app, context) {
   controlAccess(app, context.sessions);
@@ -56,7 +37,7 @@ export async function buildApp(context, extend = () => {}) {
   });
   applyHttpConventions(app);
   extend(app);
-  await app.register(swagger, { openapi, transform: describeRoute });
+  await app.register(swagger, swaggerOptions);
   await app.register(websocket, {
     options: socketOptions,
     // A broken frame is the client's fault and not worth a log line.

@@ -1,10 +1,10 @@
-import { mkdirSync } from 'node:fs';
 import { createSessions } from './modules/accounts/sessions.js';
 import { createCatalog } from './modules/menus/catalog.js';
 import { createRelay } from './modules/notifications/relay.js';
 import { createImageReader } from './modules/verification/index.js';
 import { createClock } from './platform/clock.js';
 import { openDatabase } from './platform/database.js';
+import { shareData, takeData } from './platform/dataLock.js';
 import { openVault } from './platform/encryptionKey.js';
 import { createHub } from './platform/hub.js';
 import { createLog } from './platform/log.js';
@@ -12,15 +12,20 @@ import { migrate } from './platform/migrate.js';
 import { loadProfile } from './platform/profile.js';
 import { createTerritory } from './platform/territory.js';
 
-/** Opens and migrates the database, and builds what routes, jobs and commands share. */
+/**
+ * Opens and migrates the database, and builds what routes, jobs and commands share.
+ * With `isKeyLost` there is no vault, and no other process may have the data folder open.
+ */
 export async function openContext(
   settings,
-  { now, log = createLog(settings.logLevel) } = {},
+  { now, isKeyLost, log = createLog(settings.logLevel) } = {},
 ) {
   const profile = loadProfile(settings.profileFile);
-  if (settings.dataDir && !settings.databaseUrl) {
-    mkdirSync(settings.dataDir, { recursive: true, mode: 0o700 });
-  }
+  const lockData = isKeyLost ? takeData : shareData;
+  const releaseData =
+    settings.dataDir && !settings.databaseUrl
+      ? lockData(settings.dataDir)
+      : () => {};
   const db = await openDatabase(settings, log);
   const context = {
     settings,
@@ -32,9 +37,10 @@ export async function openContext(
   };
   try {
     await migrate(db);
-    context.vault = await openVault(db, settings);
+    context.vault = isKeyLost ? null : await openVault(db, settings);
   } catch (error) {
     await db.destroy();
+    releaseData();
     throw error;
   }
   context.territory = createTerritory(profile);
@@ -45,6 +51,7 @@ export async function openContext(
   context.close = async () => {
     context.imageReader.close();
     await db.destroy();
+    releaseData();
   };
   return context;
 }

@@ -1,9 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { addImportAddressesCommand } from './importAddresses.js';
-import { addExportStoresCommand } from './exportStores.js';
+import { addExportCommands } from './exports.js';
 import { addImportStoresCommand } from './importStores.js';
 import { addImportMenuCommand } from './importMenu.js';
+import { addRecoveryCommands } from './recovery.js';
 import { addServeCommands } from './serve.js';
 import { addStaffCommands } from './staff.js';
 import { addStoreKeyCommands } from './storeKeys.js';
@@ -11,9 +12,15 @@ import { addStoreKeyCommands } from './storeKeys.js';
 // What this process writes holds personal data, so only its owner may read it.
 process.umask(0o077);
 
-const program = new Command('dispensary-delivery').description(
-  'The server and its tools. Settings are environment variables: see docs/operating.md.',
-);
+const program = new Command('dispensary-delivery')
+  .description(
+    'The server and its tools. Settings are environment variables: see docs/operating.md.',
+  )
+  .configureOutput({
+    // A suggestion joins the line of its error.
+    outputError: (text, write) =>
+      write(`${text.trim().replaceAll('\n', ' ')}\n`),
+  });
 
 addServeCommands(program);
 addStaffCommands(program);
@@ -22,12 +29,12 @@ addStoreKeyCommands(program);
 const importing = program
   .command('import')
   .description('Read stores, a menu or addresses from a file');
-const exporting = program.command('export').description('Write data as CSV');
 
 addImportAddressesCommand(importing);
 addImportStoresCommand(importing);
-addExportStoresCommand(exporting);
 addImportMenuCommand(importing);
+addExportCommands(program);
+addRecoveryCommands(program);
 
 try {
   await program.parseAsync();

@@ -18,3 +18,10 @@ export async function unlinkAuditTrail(trx, ids) {
     .where('actorId', 'in', ids)
     .execute();
 }
+
+export const auditEventsIn = (db, { start, end }) =>
+  db
+    .selectFrom('auditEvents')
+    .selectAll()
+    .where('at', '>=', start)
+    .where('at', '<', end);

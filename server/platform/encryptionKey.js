@@ -29,30 +29,32 @@ const checkValueOf = vault => vault.fingerprint('key check', '');
 
 /** Binds the database to the configured key, or to a new one when there is none. */
 export async function adoptKey(trx, settings) {
-  const vault = createVault(readKey(settings) ?? makeKey(settings));
+  const vault = createVault(readKey(settings) || makeKey(settings));
   await writeMeta(trx, 'keyCheck', checkValueOf(vault));
   return vault;
+}
+
+/** Why the configured key does not open this database, if it does not. */
+export async function keyFault(db, settings) {
+  const expected = await readMeta(db, 'keyCheck');
+  const key = readKey(settings);
+  if (expected && !key) {
+    return `The encryption key is missing. Set ENCRYPTION_KEY or put back ${keyFileIn(settings.dataDir)}.`;
+  }
+  if (expected && checkValueOf(createVault(key)) !== expected) {
+    return 'The encryption key is not the one this database was made with. Set the right ENCRYPTION_KEY.';
+  }
 }
 
 /** Refuses any key but the one this database was first opened with. */
 export const openVault = (db, settings) =>
   transact(db, async trx => {
     await lockSchema(trx);
-    const expected = await readMeta(trx, 'keyCheck');
-    if (!expected) {
-      return adoptKey(trx, settings);
+    const fault = await keyFault(trx, settings);
+    if (fault) {
+      throw new Error(`${fault} ${GIVE_UP}`);
     }
-    const key = readKey(settings);
-    if (!key) {
-      throw new Error(
-        `The encryption key is missing. Set ENCRYPTION_KEY or put back ${keyFileIn(settings.dataDir)}. ${GIVE_UP}`,
-      );
-    }
-    const vault = createVault(key);
-    if (checkValueOf(vault) !== expected) {
-      throw new Error(
-        `The encryption key is not the one this database was made with. Set the right ENCRYPTION_KEY. ${GIVE_UP}`,
-      );
-    }
-    return vault;
+    return (await readMeta(trx, 'keyCheck'))
+      ? createVault(readKey(settings))
+      : adoptKey(trx, settings);
   });

@@ -38,3 +38,20 @@ export const listOf = item =>
 export const cursorQuery = z.object({
   cursor: z.string().max(2000).optional(),
 });
+
+const BATCH_SIZE = 1000;
+
+/** All of a query's rows, by `column` and then id, without holding a connection between batches. */
+export async function* inBatches(query, column) {
+  const ordered = query.orderBy(column).orderBy('id').limit(BATCH_SIZE);
+  let rows = await ordered.execute();
+  while (rows.length > 0) {
+    yield rows;
+    const last = rows.at(-1);
+    rows = await ordered
+      .where(eb =>
+        eb(eb.refTuple(column, 'id'), '>', eb.tuple(last[column], last.id)),
+      )
+      .execute();
+  }
+}

@@ -48,5 +48,13 @@ export const refundAttempt = (context, limit, subject) =>
     .where('spent', '>', 0)
     .execute();
 
+export const clearAttempts = (context, limit, subject) =>
+  context.db
+    .deleteFrom('rateLimits')
+    .where('subject', '=', keyOf(context, limit, subject))
+    .execute();
+
 export const forgetOldAttempts = ({ db, clock }) =>
   db.deleteFrom('rateLimits').where('resetsAt', '<=', clock.now()).execute();
+
+export const forgetAllAttempts = db => db.deleteFrom('rateLimits').execute();

@@ -1,9 +1,24 @@
+import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
 
 const inPackage = path =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+
+const isProxyList = text =>
+  text.split(',').every(part => proxy.safeParse(part.trim()).success);
+
+const isFolderOrAbsent = path =>
+  statSync(path, { throwIfNoEntry: false })?.isDirectory() ?? true;
 
 const environment = z
   .object({
@@ -14,7 +29,10 @@ const environment = z
       .min(0)
       .max(65535)
       .default(8420),
-    DATA_DIR: z.string().default('data'),
+    DATA_DIR: z
+      .string()
+      .refine(isFolderOrAbsent, 'must be a folder')
+      .default('data'),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
@@ -32,7 +50,13 @@ const environment = z
       .number('must be a number above 0')
       .positive()
       .default(1),
-    TRUST_PROXY: z.string().default('loopback'),
+    TRUST_PROXY: z
+      .string()
+      .refine(
+        isProxyList,
+        'must be "loopback", or addresses and ranges such as 10.0.0.0/8 between commas',
+      )
+      .default('loopback'),
     SMTP_URL: z
       .string()
       .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')

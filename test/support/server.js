@@ -61,7 +61,7 @@ function checkAnswers(app) {
   });
 }
 
-function createClient(url, token) {
+export function createClient(url, token) {
   const call = method => async (path, body, headers) => {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(url + path, {

@@ -8,3 +8,4 @@ export { guessPassword, hashPassword } from './passwords.js';
 export { userSchema } from './schemas.js';
 export { addStaff, setStaffDisabled } from './staff.js';
 export * from './users.js';
+export { forgetKeyedAccountData } from './keyedData.js';

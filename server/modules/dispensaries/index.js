@@ -3,8 +3,10 @@ export { importStores } from './importStores.js';
 export {
   findStore,
   findStoreByLicense,
+  forgetFeedHeaders,
   listStores,
   lockStore,
+  outdateCachedStores,
 } from './queries.js';
 export { saveStores } from './saveStores.js';
 export { cachedPerStore } from './storeCache.js';

@@ -128,11 +128,24 @@ export const openOrdersOfStore = (db, storeId, { status, after, limit }) =>
 /** All of a driver's unsettled jobs, and those settled since `slotsFrom`. */
 export async function jobsOf(db, driverId, slotsFrom) {
   const own = selectOrders(db).where('driverId', '=', driverId);
-  const recent = await readOrders(own.where('slotStart', '>=', slotsFrom));
-  const older = await readOrders(
-    own.where('goods', 'in', UNSETTLED).where('slotStart', '<', slotsFrom),
+  const unsettled = await readOrders(own.where('goods', 'in', UNSETTLED));
+  const settled = await readOrders(
+    own.where('goods', 'in', ['sold', 'released']).where('slotStart', '>=', slotsFrom),
   );
-  return [...older, ...recent];
+  // A job settled between the two reads is in both.
+  return [...new Map([...unsettled, ...settled].map(job => [job.id, job])).values()];
+}
+
+export async function openJobCounts(db, driverIds) {
+  const rows = await db
+    .selectFrom('reservations')
+    .select(({ fn }) => ['driverId', fn.countAll().as('count')])
+    .where('driverId', 'in', driverIds)
+    .where('goods', 'in', UNSETTLED)
+    .where('closedRevision', '=', STILL_OPEN)
+    .groupBy('driverId')
+    .execute();
+  return new Map(rows.map(row => [row.driverId, row.count]));
 }
 
 export const ordersSoldIn = (db, { start, end }) =>

@@ -2,6 +2,7 @@ import { medicalCards } from './documents.js';
 
 export {
   eraseVerification,
+  forgetSealedDocuments,
   idSubmissions,
   isInUse,
   medicalCards,

@@ -20,7 +20,15 @@ export const TOPICS = {
 export function liveRoutes(app, context) {
   app.get(
     '/socket/websocket',
-    { websocket: true, config: { access: ANY_USER } },
+    {
+      websocket: true,
+      config: { access: ANY_USER },
+      schema: {
+        summary: 'The Phoenix socket',
+        description:
+          'A WebSocket, whose token travels as a subprotocol. See docs/api.md.',
+      },
+    },
     (socket, { user }) => {
       context.sessions.attach(socket, user);
       serveChannels(socket, context, async topic => {

@@ -6,6 +6,7 @@ import {
   reasonSchema,
 } from '../../../rules/schemas/verification.js';
 import { idParams } from '../../platform/http.js';
+import { jpegAnswer } from '../../platform/openapi.js';
 import { cursorQuery, listOf } from '../../platform/paging.js';
 import {
   approveCard,
@@ -34,18 +35,13 @@ export function cardRoutes(app, context) {
       config: customers,
       schema: {
         summary: 'Send a medical card, or its renewal, for review',
-        description:
-          'Multipart: `photo`, `expiresOn`, and `registryNumber` unless the account has one.',
+        description: '`registryNumber` is needed unless the account has one.',
+        upload: { photos: ['photo'], fields: medicalCardSchema },
         response: { 201: cardSchema },
       },
     },
     async (request, reply) => {
-      const upload = await receiveUpload(
-        context,
-        request,
-        ['photo'],
-        medicalCardSchema,
-      );
+      const upload = await receiveUpload(context, request);
       const card = await submitCard(context, request.user.id, upload);
       return reply.code(201).send(presentCard(context, card));
     },
@@ -85,7 +81,11 @@ export function cardRoutes(app, context) {
     '/medical-cards/:id/photo',
     {
       config: reviewers,
-      schema: { summary: 'A card’s photo, as a JPEG', params: idParams },
+      schema: {
+        summary: 'A card’s photo, as a JPEG',
+        params: idParams,
+        ...jpegAnswer,
+      },
     },
     async ({ user, params }, reply) => {
       const bytes = await viewCardPhoto(context, user, params.id);

@@ -7,6 +7,7 @@ import {
 } from '../../../rules/schemas/verification.js';
 import { presentUser, userSchema } from '../../modules/accounts/index.js';
 import { idParams } from '../../platform/http.js';
+import { jpegAnswer } from '../../platform/openapi.js';
 import { cursorQuery, listOf } from '../../platform/paging.js';
 import { foundCustomerSchema, searchCustomers } from './customerSearch.js';
 import { approveId, rejectId, revokeId } from './idDeciding.js';
@@ -32,18 +33,12 @@ export function idRoutes(app, context) {
       config: customers,
       schema: {
         summary: 'Send an ID for review',
-        description:
-          'Multipart: the photos `front`, `back` and `selfie`, and optionally a new `legalName` or `dob`.',
+        upload: { photos: SIDES, fields: identitySchema },
         response: { 201: submissionSchema },
       },
     },
     async (request, reply) => {
-      const upload = await receiveUpload(
-        context,
-        request,
-        SIDES,
-        identitySchema,
-      );
+      const upload = await receiveUpload(context, request);
       const submission = await submitId(context, request.user.id, upload);
       return reply.code(201).send(presentSubmission(submission));
     },
@@ -96,7 +91,11 @@ export function idRoutes(app, context) {
       `/id-submissions/:id/${side}`,
       {
         config: { access: ['reviewer', 'driver'] },
-        schema: { summary: `An ID’s ${side}, as a JPEG`, params: idParams },
+        schema: {
+          summary: `An ID’s ${side}, as a JPEG`,
+          params: idParams,
+          ...jpegAnswer,
+        },
       },
       async ({ user, params }, reply) => {
         const bytes = await viewIdPhoto(context, user, params.id, side);

@@ -15,6 +15,10 @@ export const MESSAGES = {
     'Your ID is no longer approved',
     'Open the app to see why and send it again.',
   ),
+  idLost: aboutId(
+    'Please send your ID again',
+    'We need new photos before you can reserve.',
+  ),
   cardApproved: aboutCard(
     'Your document is approved',
     'Open the app for the details.',

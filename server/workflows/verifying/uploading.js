@@ -11,7 +11,10 @@ import { spendAttempt } from '../../platform/rateLimit.js';
 
 const UPLOADS_PER_CUSTOMER = { name: 'upload', max: 20, windowMs: HOUR };
 
-export async function receiveUpload(context, request, sides, fieldsSchema) {
+/** Reads the form that the route's `schema.upload` describes. */
+export async function receiveUpload(context, request) {
+  const { photos: sides, fields: fieldsSchema } =
+    request.routeOptions.schema.upload;
   await spendAttempt(context, UPLOADS_PER_CUSTOMER, request.user.id);
   const { photos, fields } = await readUpload(request, sides);
   return { photos, fields: parseOrRefuse(fieldsSchema, fields) };

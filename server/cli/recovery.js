@@ -1,0 +1,94 @@
+import { openContext } from '../context.js';
+import { keyFileIn } from '../platform/encryptionKey.js';
+import { readSettings } from '../platform/settings.js';
+import { copyDatabase, restoreDatabase } from '../workflows/upkeep/backup.js';
+import { writeOutput } from './output.js';
+import { withContext } from './withContext.js';
+
+const CONFIRMATION = '--yes-the-key-is-lost';
+
+const keyPlaceOf = settings =>
+  settings.encryptionKey ? 'ENCRYPTION_KEY' : keyFileIn(settings.dataDir);
+
+function requireEmbedded({ databaseUrl }) {
+  if (databaseUrl) {
+    throw new Error(
+      'This command is for the embedded database. With DATABASE_URL, use pg_dump and pg_restore.',
+    );
+  }
+}
+
+async function backup(context, file) {
+  const { settings } = context;
+  requireEmbedded(settings);
+  await writeOutput(settings, file, path => copyDatabase(context, path));
+  console.log(`Backed up ${settings.dataDir} to ${file}.`);
+  console.log(
+    `The backup is useless without the encryption key. Keep a copy of ${keyPlaceOf(settings)} apart from it.`,
+  );
+}
+
+async function restore(file, options) {
+  const settings = readSettings(process.env);
+  requireEmbedded(settings);
+  const aside = await restoreDatabase({ settings, clock: Date }, file, options);
+  console.log(
+    `Restored ${file}. Everyone is signed out, and stores need new keys from "store-key issue".`,
+  );
+  if (aside) {
+    console.log(
+      `The database it replaced is at ${aside}. Delete it when you no longer need it.`,
+    );
+  }
+}
+
+async function forget({ yesTheKeyIsLost }) {
+  if (!yesTheKeyIsLost) {
+    throw new Error(
+      `This deletes every ID and card photo, card number and feed secret for good, and cancels every open order. To go ahead, add ${CONFIRMATION}.`,
+    );
+  }
+  const { forgetEncryptedData } =
+    await import('../workflows/upkeep/forgetting.js');
+  const context = await openContext(readSettings(process.env), {
+    isKeyLost: true,
+  });
+  const { customers, stores } = await forgetEncryptedData(context).finally(
+    context.close,
+  );
+  console.log(
+    `Gave up the encrypted data. Customers who must send their ID again: ${customers}.`,
+  );
+  for (const { licenseNumber } of stores) {
+    console.log(`Import the feedHeader of ${licenseNumber} again.`);
+  }
+  console.log(
+    `The key is now ${keyPlaceOf(context.settings)}. Keep a copy of it, and make a new backup.`,
+  );
+}
+
+export function addRecoveryCommands(program) {
+  program
+    .command('backup <file>')
+    .description(
+      'Copy the embedded database, even while serving. The copy is useless without the encryption key',
+    )
+    .action(withContext(backup));
+  program
+    .command('restore <file>')
+    .description(
+      'Replace the embedded database with a backup. Stop the server first',
+    )
+    .option(
+      '--without-key',
+      'the key is lost, and forget-encrypted-data will follow',
+    )
+    .action(restore);
+  program
+    .command('forget-encrypted-data')
+    .description(
+      'After losing the key, give up what it protected to keep the rest. Stop every server first',
+    )
+    .option(CONFIRMATION, 'confirm it; this cannot be undone')
+    .action(forget);
+}
