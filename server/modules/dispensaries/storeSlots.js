@@ -36,5 +36,15 @@ export function firstBookableSlot(context, store, isFree) {
   );
 }
 
-export const isWithinDeliveryHours = ({ profile }, store, slotStart) =>
-  isDeliverySlot(hoursOf(store), profile.timeZone, slotStart);
+const checkedSlots = cachedPerStore(() => new Map());
+
+export function isWithinDeliveryHours(context, store, slotStart) {
+  const checked = checkedSlots(context, store);
+  if (!checked.has(slotStart)) {
+    checked.set(
+      slotStart,
+      isDeliverySlot(hoursOf(store), context.profile.timeZone, slotStart),
+    );
+  }
+  return checked.get(slotStart);
+}

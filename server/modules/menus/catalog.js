@@ -1,4 +1,5 @@
 // This process's copy of the stores and their products, for browsing. Confirm never reads it.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { isoOf } from '../../platform/clock.js';
 import { createProductIndex } from './productIndex.js';
@@ -68,6 +69,8 @@ export function createCatalog({ db, hub, profile, log }) {
   }
 
   async function loadProducts(entry, store) {
+    // SQLite's queries never wait, so this is where other requests get their turn.
+    await nextTurn();
     const rows = await listedProducts(db, store.id);
     entry.products?.forEach(index.remove);
     entry.products = new Map();
@@ -218,6 +221,7 @@ export function createCatalog({ db, hub, profile, log }) {
         entries.forEach((_entry, id) => want(id));
       }
       await catchUp();
+      await index.ready();
       return {
         index,
         storeOf: product => entries.get(product.dispensaryId).store,

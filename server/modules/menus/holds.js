@@ -75,22 +75,27 @@ export async function releaseSoldHolds(trx, storeId, soldBeforeMs, version) {
 }
 
 /** The reservations whose goods the store no longer has enough of. */
-export async function shortReservationIds(db, reservationIds) {
-  const query = db
-    .selectFrom('holds')
-    .innerJoin('products', 'products.id', 'holds.productId')
-    .select('holds.reservationId')
-    .where('holds.soldAt', 'is', null)
-    .where(eb =>
-      eb.or([
-        eb('products.retired', '=', 1),
-        eb('products.held', '>', eb.ref('products.onHand')),
-      ]),
-    );
-  const rows = await (
-    reservationIds
-      ? query.where('holds.reservationId', 'in', reservationIds)
-      : query
-  ).execute();
-  return new Set(rows.map(row => row.reservationId));
+export async function shortReservationIds(db) {
+  // Worded as the index of short products is, so that no other product is read.
+  const short = await db
+    .selectFrom('products')
+    .select(['id', 'dispensaryId'])
+    .where(sql`held > "onHand" * (1 - retired)`)
+    .execute();
+  const stores = [...new Set(short.map(product => product.dispensaryId))];
+  const holds =
+    stores.length > 0
+      ? await db
+          .selectFrom('holds')
+          .select(['reservationId', 'productId'])
+          .where('dispensaryId', 'in', stores)
+          .where('soldAt', 'is', null)
+          .execute()
+      : [];
+  const shortIds = new Set(short.map(product => product.id));
+  return new Set(
+    holds
+      .filter(hold => shortIds.has(hold.productId))
+      .map(hold => hold.reservationId),
+  );
 }

@@ -1,12 +1,37 @@
 // Finds products by the starts of their words. Every list is kept in the order results are shown,
 // so a search stops when its page is full, however many products match.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { foldText } from '../../../rules/searchText.js';
 
 const PREFIX_LENGTH = 4;
+const INDEXED_PER_TURN = 2000;
 
 const byPosition = (a, b) => (a.position < b.position ? -1 : 1);
 const categoryList = category => `#${category}`;
 const keyList = productKey => `=${productKey}`;
+
+function listingFor(product) {
+  const { name, brand, category, form, strainType, id } = product;
+  const strain = strainType === 'none' ? '' : strainType;
+  const foldedName = foldText(name);
+  const rest = foldText([brand, category, form, strain].join(' '));
+  return {
+    product,
+    words: ['', foldedName, rest].join(' '),
+    // A tab sorts before a space, so "Blue" comes before "Blue Dream".
+    position: [foldedName, id].join('\t'),
+  };
+}
+
+/** Lets other requests in while a whole state's products are indexed. */
+async function inTurns(items, work) {
+  for (const [at, item] of items.entries()) {
+    if (at > 0 && at % INDEXED_PER_TURN === 0) {
+      await nextTurn();
+    }
+    work(item);
+  }
+}
 
 function listsFor({ product, words }) {
   const names = new Set([
@@ -39,34 +64,29 @@ export function createProductIndex() {
   const waiting = new Set();
   const untidy = new Set();
 
-  function indexWaiting() {
-    for (const product of waiting) {
-      const { name, brand, category, form, strainType, id } = product;
-      const foldedName = foldText(name);
-      const rest = foldText(
-        [brand, category, form, strainType === 'none' ? '' : strainType].join(
-          ' ',
-        ),
-      );
-      const listing = {
-        product,
-        words: ['', foldedName, rest].join(' '),
-        position: [foldedName, id].join(' '),
-      };
-      listingOf.set(product, listing);
-      for (const listName of listsFor(listing)) {
-        if (!lists.has(listName)) {
-          lists.set(listName, []);
-        }
-        lists.get(listName).push(listing);
-        untidy.add(listName);
-      }
+  let indexing = null;
+
+  function file(listing) {
+    if (!waiting.delete(listing.product)) {
+      return;
     }
-    waiting.clear();
+    listingOf.set(listing.product, listing);
+    for (const name of listsFor(listing)) {
+      const list = lists.get(name) ?? lists.set(name, []).get(name);
+      if (list.at(-1)?.position >= listing.position) {
+        untidy.add(name);
+      }
+      list.push(listing);
+    }
+  }
+
+  async function indexWaiting() {
+    const listings = [];
+    await inTurns([...waiting], product => listings.push(listingFor(product)));
+    await inTurns(listings.sort(byPosition), file);
   }
 
   function tidyList(name) {
-    indexWaiting();
     if (untidy.delete(name)) {
       lists.set(
         name,
@@ -81,6 +101,13 @@ export function createProductIndex() {
 
   return {
     add: product => waiting.add(product),
+
+    /** Await this before `withKey` or `search`. */
+    async ready() {
+      while (waiting.size > 0) {
+        await (indexing ??= indexWaiting().finally(() => (indexing = null)));
+      }
+    },
 
     remove(product) {
       waiting.delete(product);
@@ -97,11 +124,11 @@ export function createProductIndex() {
     /** Up to `limit` listings `{product, position}` that follow `after` and pass `accepts`. */
     search({ text, category, after = '', accepts, limit }) {
       const terms = foldText(text).split(' ').filter(Boolean);
-      const names = [
-        category ? categoryList(category) : '',
+      const narrow = [
+        ...(category ? [categoryList(category)] : []),
         ...terms.map(term => term.slice(0, PREFIX_LENGTH)),
       ];
-      const shortest = names
+      const shortest = (narrow.length > 0 ? narrow : [''])
         .map(tidyList)
         .reduce((a, b) => (b.length < a.length ? b : a));
       const starts = terms.map(term => ` ${term}`);

@@ -130,10 +130,14 @@ export async function jobsOf(db, driverId, slotsFrom) {
   const own = selectOrders(db).where('driverId', '=', driverId);
   const unsettled = await readOrders(own.where('goods', 'in', UNSETTLED));
   const settled = await readOrders(
-    own.where('goods', 'in', ['sold', 'released']).where('slotStart', '>=', slotsFrom),
+    own
+      .where('goods', 'in', ['sold', 'released'])
+      .where('slotStart', '>=', slotsFrom),
   );
   // A job settled between the two reads is in both.
-  return [...new Map([...unsettled, ...settled].map(job => [job.id, job])).values()];
+  return [
+    ...new Map([...unsettled, ...settled].map(job => [job.id, job])).values(),
+  ];
 }
 
 export async function openJobCounts(db, driverIds) {

@@ -1,7 +1,7 @@
 import { isOpen } from '../../../rules/statusMoves.js';
 import { findUser, listStaff } from '../../modules/accounts/index.js';
 import {
-  unsettledSummaries,
+  openJobCounts,
   updateOrder,
 } from '../../modules/reservations/index.js';
 import { Refusal } from '../../platform/refusal.js';
@@ -11,16 +11,18 @@ import { withEvent, withOrder, wrongStatus } from '../orders/moving.js';
 const isWorkingDriver = user => user?.role === 'driver' && !user.disabledAt;
 
 export async function listDrivers({ db }) {
-  const open = (await unsettledSummaries(db)).filter(order =>
-    isOpen(order.status),
-  );
-  return (await listStaff(db))
-    .filter(isWorkingDriver)
-    .map(({ id, legalName }) => ({
-      id,
-      legalName,
-      openJobs: open.filter(order => order.driverId === id).length,
-    }));
+  const drivers = (await listStaff(db)).filter(isWorkingDriver);
+  const counts =
+    drivers.length > 0 &&
+    (await openJobCounts(
+      db,
+      drivers.map(driver => driver.id),
+    ));
+  return drivers.map(({ id, legalName }) => ({
+    id,
+    legalName,
+    openJobs: counts.get(id) ?? 0,
+  }));
 }
 
 export const assignDriver = (context, actor, id, driverId) =>

@@ -93,7 +93,6 @@ export async function readBoardRow(context, reviewer, id) {
     context.db,
     context,
     await context.catalog.stores(),
-    [id],
   );
   return (await presentRows(context, reviewer, [order], flags))[0];
 }

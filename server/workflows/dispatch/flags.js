@@ -39,27 +39,21 @@ export const REVIEWER_ONLY_FLAGS = [
   'store_closed',
 ];
 
-/** Gives `flagsOf(order)` and the unresolved door reports. `stores` are rows; `orderIds` narrows the reading. */
-export async function readFlags(db, context, stores, orderIds) {
+/** Gives `flagsOf(order)` and the unresolved door reports. `stores` are their rows. */
+export async function readFlags(db, context, stores) {
   const storeById = new Map(stores.map(store => [store.id, store]));
-  const served = new Map();
   function isServed({ dispensaryId, slotStart }) {
-    const key = `${dispensaryId} ${slotStart}`;
     const store = storeById.get(dispensaryId);
-    if (!served.has(key)) {
-      served.set(
-        key,
-        isLicensedOn(store, context.clock.dateOf(slotStart)) &&
-          isWithinDeliveryHours(context, store, slotStart),
-      );
-    }
-    return served.get(key);
+    return (
+      isLicensedOn(store, context.clock.dateOf(slotStart)) &&
+      isWithinDeliveryHours(context, store, slotStart)
+    );
   }
   const staff = await listStaff(db);
   const known = {
     now: context.clock.now(),
     isServed,
-    short: await shortReservationIds(db, orderIds),
+    short: await shortReservationIds(db),
     reports: await unresolvedDoorReports(db),
     disabled: new Set(
       staff.filter(user => user.disabledAt).map(user => user.id),

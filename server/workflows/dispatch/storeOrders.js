@@ -15,12 +15,9 @@ async function withoutFlagged(db, context, storeId, orders) {
   if (orders.length === 0) {
     return [];
   }
-  const { flagsOf } = await readFlags(
-    db,
-    context,
-    [await findStore(db, storeId)],
-    orders.map(order => order.id),
-  );
+  const { flagsOf } = await readFlags(db, context, [
+    await findStore(db, storeId),
+  ]);
   return orders.filter(
     order => !flagsOf(order).some(flag => REVIEWER_ONLY_FLAGS.includes(flag)),
   );

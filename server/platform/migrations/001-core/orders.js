@@ -20,9 +20,6 @@ export const orderTables = {
       collectedCents: 'int?',
       payMethod: 'text?',
       reason: 'text?',
-      // Copies of the store, address, lines and taxes as they stood at Confirm.
-      receipt: 'text',
-      timeline: 'text',
       searchText: 'text',
       idempotencyKey: 'text?',
       requestHash: 'text?',
@@ -31,6 +28,9 @@ export const orderTables = {
       soldAt: 'int?',
       movedAt: 'int',
       createdAt: 'int',
+      // Copies of the store, address, lines and taxes as they stood at Confirm.
+      receipt: 'text',
+      timeline: 'text',
     },
     key: ['id'],
     unique: [['userId', 'idempotencyKey']],
@@ -38,7 +38,7 @@ export const orderTables = {
       ['userId', 'slotStart', 'id'],
       ['userId', 'closedRevision'],
       ['goods', 'slotStart'],
-      ['driverId', 'slotStart'],
+      ['driverId', 'goods', 'slotStart'],
       ['slotStart', 'id'],
       ['soldAt'],
     ],
