@@ -1,5 +1,7 @@
 // What a person does and sees in the app under Jest. Each call waits for its target.
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { device } from './device';
 
 const CONTROLS = /^(button|link|tab|radio|checkbox|switch|option|menuitem)$/;
 
@@ -50,6 +52,15 @@ export const openTab = name => press(new RegExp(`^${name}(,|$)`), { nth: -1 });
 export async function type(label, text) {
   const find = () => screen.queryAllByLabelText(label);
   fireEvent.changeText(await waitForOne(`the field "${label}"`, find), text);
+}
+
+/** Sets a date field to YYYY-MM-DD, at a `time` of the phone's day. */
+export async function pickDate(label, date, time) {
+  await press(label);
+  act(() => device.pickDate(date, time));
+  if (Platform.OS === 'ios') {
+    await press('Done');
+  }
 }
 
 /** Resolves to the first visible text that matches. */

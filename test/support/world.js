@@ -138,13 +138,15 @@ export function createWorld(server) {
 
     /**
      * An approved adult with `addressId`. `verifyStatus` may be none, pending or rejected, and `address`
-     * another `{line, city, zip}` or null. `withPhotos` sends a drawn ID through the real review.
+     * another `{line, city, zip}` or null. `withPhotos` sends a drawn ID through the real review,
+     * and `backPhoto` replaces its barcode side.
      */
     async addCustomer({
       verifyStatus = 'approved',
       idExpiresOn = ID_EXPIRES_ON,
       address = HOME,
       withPhotos,
+      backPhoto,
       ...fields
     } = {}) {
       const person = await addPerson({
@@ -165,7 +167,7 @@ export function createWorld(server) {
           person,
           'post',
           '/id-submissions',
-          formOf(photos),
+          formOf({ ...photos, back: backPhoto ?? photos.back }),
         );
         if (verifyStatus !== 'pending') {
           const decision =

@@ -1,5 +1,5 @@
 export default {
-  title: 'Your allotment',
+  title: 'Purchase limits',
   program: 'Program',
   leftOf: 'left of {{limit}}',
   left: '{{grams}} left',

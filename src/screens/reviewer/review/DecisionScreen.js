@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
@@ -35,10 +35,15 @@ const DecisionScreen = ({ kind, id, query, form, mayApprove, children }) => {
   const lostRace = SETTLED_CODES.includes(decide.error?.code) && decide.error;
   const isOpen = entry?.status === 'pending' && !lostRace;
 
-  const finish = decision => {
-    toast.success(t(`reviewer.review.${kind}.${decision}`), name);
-    navigation.goBack();
-  };
+  // A rejection's sheet leaves the screen first.
+  const decision = !isRejecting && decide.data?.status;
+  useEffect(() => {
+    if (decision) {
+      toast.success(t(`reviewer.review.${kind}.${decision}`), name);
+      navigation.goBack();
+    }
+  }, [decision, kind, name, navigation, t]);
+
   const showFields = () => page.current?.scrollToEnd();
   const onError = error => {
     showFailure(form, error, FIELD_BY_CODE);
@@ -46,7 +51,7 @@ const DecisionScreen = ({ kind, id, query, form, mayApprove, children }) => {
   };
   const approve = form.handleSubmit(async values => {
     if (!mayApprove || (await mayApprove())) {
-      decide.mutate(values, { onSuccess: () => finish('approved'), onError });
+      decide.mutate(values, { onError });
     }
   }, showFields);
   const reject = reason =>
@@ -55,12 +60,6 @@ const DecisionScreen = ({ kind, id, query, form, mayApprove, children }) => {
         throw error;
       }
     });
-  const onSheetGone = () => {
-    setRejecting(false);
-    if (decide.data?.status === 'rejected') {
-      finish('rejected');
-    }
-  };
 
   const buttons = isOpen && (
     <>
@@ -125,7 +124,7 @@ const DecisionScreen = ({ kind, id, query, form, mayApprove, children }) => {
         kind={kind}
         action="reject"
         onSubmit={reject}
-        onClose={onSheetGone}
+        onClose={() => setRejecting(false)}
       />
     </Screen>
   );
