@@ -102,7 +102,7 @@ const Schedule = ({ navigation }) => {
         {address ? (
           <ListRow
             icon="map-marker-outline"
-            title={t('checkout.schedule.where', address)}
+            title={t('checkout.schedule.where', { label: address.label })}
             subtitle={addressLine(address)}
             disabled={isLocked}
             onPress={chooseAddress}
