@@ -18,7 +18,7 @@ const positionQuery = {
  * Where distances are measured from: a typed area, the delivery address, or
  * else the device. `origin` is `{ lat, lng }` or undefined, and `source` is
  * 'area', 'address' or 'device'. `failure` is 'denied' or 'failed' when the
- * device was asked in vain.
+ * device was asked in vain. `isReady` is false until the addresses are read.
  */
 export function useOrigin() {
   const dispatch = useDispatch();
@@ -26,7 +26,7 @@ export function useOrigin() {
   const { address, query: addresses } = useDeliveryAddress();
   const wantsDevice = area
     ? Boolean(area.followsDevice)
-    : !address && !addresses.isPending;
+    : !address && addresses.isFetched;
   const position = useQuery({ ...positionQuery, enabled: wantsDevice });
   const status = position.data?.status;
 
@@ -41,6 +41,7 @@ export function useOrigin() {
     origin,
     source,
     failure: status === 'found' ? undefined : status,
+    isReady: Boolean(origin) || addresses.isFetched,
     isLocating: position.isFetching,
     chooseArea: ({ line, lat, lng }) =>
       dispatch(areaChosen({ line, lat, lng })),

@@ -5,6 +5,7 @@ export default {
     deliverTo: 'Deliver to {{label}}',
     near: 'Stores near',
     currentLocation: 'Current location',
+    locating: 'Finding you…',
     setLocation: 'Set your location',
     changeLocation: 'Change location: {{place}}',
     search: 'Search products and brands',
@@ -60,6 +61,7 @@ export default {
     today: 'Delivers to you, next slot {{time}}',
     tomorrow: 'Delivers to you, next slot tomorrow {{time}}',
     later: 'Delivers to you, next slot {{day}}, {{time}}',
+    whoDoes: 'See who delivers',
     seeOthers: 'See stores that deliver',
   },
   store: {

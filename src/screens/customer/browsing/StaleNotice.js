@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../../components';
+import { Pill } from '../../../components';
 
 const StaleNotice = () => {
   const { t } = useTranslation();
   return (
-    <Notice
+    <Pill
       tone="warning"
       icon="clock-alert-outline"
-      message={t('browsing.store.stale')}
+      label={t('browsing.store.stale')}
     />
   );
 };

@@ -1,4 +1,4 @@
-import { daysUntil } from '../../../../rules/openState.js';
+import { daysUntil, openState } from '../../../../rules/openState.js';
 import { KM_PER_MILE } from '../../../components/map/geometry';
 import i18next from '../../../i18n';
 import { joinFacts } from '../shared/productText';
@@ -14,6 +14,17 @@ export const licenseAndDistance = ({ licenseType, distanceKm }) =>
     i18next.t(`browsing.license.${licenseType}`),
     distanceKm !== null && milesText(distanceKm),
   );
+
+/** "Open until 9 PM", as Pill props. */
+export function openBadgeOf({ schedule }, now) {
+  const { kind, isOpen, time, day, minutes } = openState(schedule, now);
+  const openTone = kind === 'closes_soon' ? 'warning' : 'success';
+  return {
+    tone: isOpen ? openTone : 'neutral',
+    icon: 'clock-outline',
+    label: i18next.t(`browsing.open.${kind}`, { time, day, minutes }),
+  };
+}
 
 function deliversToYouText({ nextSlot, schedule }, now) {
   if (!nextSlot) {

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { useOnline } from '../../../hooks/connection';
 import { selectQuantity } from '../../../store/cart';
-import { TOUCH_TARGET, radius, space } from '../../../theme';
+import { TOUCH_TARGET, radius, space, usePalette } from '../../../theme';
 import { potencyText, sizeText, strainText } from './productText';
 import { FEW_LEFT, stockMark } from './stockMark';
 import { storeOf, useAddToCart } from './useAddToCart';
@@ -23,6 +23,7 @@ const ART_HEIGHT = 120;
 
 const QuickAdd = ({ product }) => {
   const { t } = useTranslation();
+  const palette = usePalette();
   const addLines = useAddToCart();
   const isOnline = useOnline();
   const inCart = useSelector(state => selectQuantity(state, product.id));
@@ -34,7 +35,7 @@ const QuickAdd = ({ product }) => {
       count={inCart}
       disabled={!isOnline || inCart >= product.stock}
       onPress={() => addLines(storeOf(product), [{ product, qty: 1 }])}
-      style={styles.add}
+      style={[styles.add, { borderColor: palette.surface }]}
     />
   );
 };
@@ -51,6 +52,7 @@ const ProductCard = ({
   style,
 }) => {
   const { t } = useTranslation();
+  const palette = usePalette();
   const navigation = useNavigation();
   const { name, stock } = product;
   const price = formatCents(product.priceCents);
@@ -87,7 +89,10 @@ const ProductCard = ({
             height={ART_HEIGHT}
             style={stock === 0 && styles.faded}
           />
-          <Pill label={tag} tone="neutral" style={styles.tag} />
+          <Pill
+            label={tag}
+            style={[styles.tag, { backgroundColor: palette.surface }]}
+          />
         </View>
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
@@ -105,14 +110,14 @@ const ProductCard = ({
               ))}
             </Row>
           )}
-          <Row wrap gap={0} style={styles.priceLine}>
+          <View style={styles.priceLine}>
             <Text variant="price" color={stock === 0 ? 'muted' : 'primary'}>
               {price}
             </Text>
             <Text variant="caption" color="muted" style={styles.size}>
               {sizeText(product)}
             </Text>
-          </Row>
+          </View>
         </View>
       </Card>
       {canAdd && stock > 0 && product.flowerEquivG !== null && (
@@ -131,6 +136,8 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, paddingHorizontal: 6, paddingBottom: 6 },
   marks: { marginTop: space.xs },
   priceLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: 6,
     marginTop: 'auto',
@@ -139,8 +146,9 @@ const styles = StyleSheet.create({
   size: { flexShrink: 1 },
   add: {
     position: 'absolute',
-    top: ART_HEIGHT - TOUCH_TARGET + 2,
-    right: space.md,
+    top: ART_HEIGHT - TOUCH_TARGET + space.md,
+    right: space.xs,
+    borderWidth: 3,
     borderRadius: radius.pill,
   },
 });

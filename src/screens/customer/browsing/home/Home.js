@@ -45,12 +45,13 @@ const Home = ({ route, navigation }) => {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const query = useStores();
-  const { origin, failure } = useOrigin();
+  const { origin, failure, isReady } = useOrigin();
   const lacksCard = useStanding()?.isPatient === false;
   const hasBuyAgain = useBuyAgain().data?.items.length > 0;
   const list = useRef();
 
-  const listed = query.data?.items;
+  // Shown before the address is known, the list would reshuffle at once.
+  const listed = isReady ? query.data?.items : undefined;
   const stores = useMemo(
     () => nearestFirst(listed ?? [], origin),
     [listed, origin],
@@ -111,7 +112,7 @@ const Home = ({ route, navigation }) => {
         renderItem: drawRow,
         initialNumToRender: 5,
         ListEmptyComponent: (
-          <QueryState query={query}>
+          <QueryState query={{ ...query, data: listed }}>
             <EmptyState icon="storefront-outline" {...emptiness} />
           </QueryState>
         ),
@@ -137,7 +138,11 @@ const Home = ({ route, navigation }) => {
           <AreaPicker />
         </Card>
       )}
-      <Section title={t(`browsing.home.${origin ? 'nearby' : 'everywhere'}`)}>
+      <Section
+        title={t(
+          `browsing.home.${!origin && failure ? 'everywhere' : 'nearby'}`,
+        )}
+      >
         <ChipRow label={t('browsing.home.filters')}>
           {offered.map(name => (
             <Chip

@@ -9,7 +9,7 @@ import AreaPicker from './AreaPicker';
 const HomeHeader = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { origin, source } = useOrigin();
+  const { origin, source, failure } = useOrigin();
   const [isChoosing, setChoosing] = useState(false);
   const close = () => setChoosing(false);
   const place = {
@@ -17,7 +17,8 @@ const HomeHeader = () => {
     area: origin?.line,
     device: t('browsing.home.currentLocation'),
   }[source];
-  const title = place ?? t('browsing.home.setLocation');
+  const title =
+    place ?? t(`browsing.home.${failure ? 'setLocation' : 'locating'}`);
 
   return (
     <>

@@ -1,63 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Card,
-  Divider,
-  Icon,
-  Pill,
-  Row,
-  Text,
-  Touchable,
-} from '../../../../components';
-import { space } from '../../../../theme';
+import { Card, Icon, Pill, Row, Text, Touchable } from '../../../../components';
+import { TOUCH_TARGET, space, usePalette } from '../../../../theme';
 import DeliveryLine from '../DeliveryLine';
-import OpenBadge from '../OpenBadge';
 import StoreArt from '../StoreArt';
-import { deliveryOf, licenseAndDistance } from '../storeText';
+import { deliveryOf, licenseAndDistance, openBadgeOf } from '../storeText';
 
 const StoreCard = ({ store, now, lacksCard, onSeeOthers }) => {
   const { t } = useTranslation();
+  const palette = usePalette();
   const navigation = useNavigation();
+  const badge = openBadgeOf(store, now);
   const delivery = deliveryOf(store, now);
+  const subtitle = licenseAndDistance(store);
+  const restriction =
+    lacksCard && store.licenseType === 'medical' && t('browsing.patientsOnly');
+  const spoken = [
+    store.name,
+    subtitle,
+    badge.label,
+    restriction,
+    delivery.text,
+  ];
+  const footStyle = [styles.foot, { borderColor: palette.border }];
+
   return (
     <Card style={styles.card}>
       <Touchable
+        label={spoken.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('Store', { dispensaryId: store.id })}
-        style={styles.body}
       >
-        <Row gap={space.md}>
+        <Row gap={space.md} style={styles.body}>
           <StoreArt store={store} size={76} />
           <View style={styles.words}>
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="heading" numberOfLines={3}>
               {store.name}
             </Text>
             <Text variant="caption" color="muted">
-              {licenseAndDistance(store)}
+              {subtitle}
             </Text>
             <Row wrap gap={space.xs} style={styles.marks}>
-              <OpenBadge store={store} now={now} />
-              {lacksCard && store.licenseType === 'medical' && (
-                <Pill tone="info" label={t('browsing.patientsOnly')} />
-              )}
+              <Pill {...badge} />
+              {restriction && <Pill tone="info" label={restriction} />}
             </Row>
           </View>
         </Row>
-        <Divider />
-        <Row>
-          <DeliveryLine delivery={delivery} style={styles.words} />
-          <Icon name="chevron-right" size={18} color="outline" />
-        </Row>
+        {!delivery.isOutside && (
+          <View style={footStyle}>
+            <DeliveryLine delivery={delivery} style={styles.words} />
+            <Icon name="chevron-right" size={18} color="outline" />
+          </View>
+        )}
       </Touchable>
       {delivery.isOutside && (
-        <Button
-          kind="secondary"
-          small
+        <Touchable
           label={t('browsing.delivery.seeOthers')}
           onPress={onSeeOthers}
-          style={styles.others}
-        />
+          style={footStyle}
+        >
+          <DeliveryLine delivery={delivery} style={styles.reason} />
+          <Text variant="label" color="primary" style={styles.link}>
+            {t('browsing.delivery.whoDoes')}
+          </Text>
+        </Touchable>
       )}
     </Card>
   );
@@ -67,8 +73,21 @@ export default StoreCard;
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  body: { padding: space.md, gap: 10 },
+  body: { padding: space.md },
   words: { flex: 1 },
   marks: { marginTop: 6 },
-  others: { margin: space.md, marginTop: 0 },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+    minHeight: TOUCH_TARGET,
+    marginHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+  },
+  reason: { flexShrink: 1 },
+  link: { textDecorationLine: 'underline' },
 });

@@ -17,7 +17,7 @@ import { useProduct } from '../../../../hooks/products';
 import { useReviews } from '../../../../hooks/reviews';
 import { useStanding } from '../../../../hooks/standing';
 import { useStore } from '../../../../hooks/stores';
-import { radius, space } from '../../../../theme';
+import { radius, space, usePalette } from '../../../../theme';
 import MedicalOnlyNotice from '../../shared/MedicalOnlyNotice';
 import StaleNotice from '../StaleNotice';
 import { showCart } from '../store/CartFooter';
@@ -27,6 +27,7 @@ import { Review, ReviewSummary } from './Reviews';
 
 const Details = ({ product, mayBeStale, navigation }) => {
   const { t } = useTranslation();
+  const palette = usePalette();
   const { id: productId, dispensaryId } = product;
   const reviews = useReviews(productId);
   const store = useStore(dispensaryId).data;
@@ -65,7 +66,7 @@ const Details = ({ product, mayBeStale, navigation }) => {
       <ProductArt product={product} height={190} style={styles.art}>
         <Row wrap gap={space.xs} style={styles.tags}>
           <Pill
-            tone="neutral"
+            style={{ backgroundColor: palette.surface }}
             label={t(`common.category.${product.category}`)}
           />
           {product.medicalOnly && (

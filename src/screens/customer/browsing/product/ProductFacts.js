@@ -58,7 +58,10 @@ const ProductFacts = ({ product }) => {
             {t('browsing.product.effects')}
           </Text>
           {product.effects.map((effect, at) => (
-            <Pill key={at} label={effect} />
+            <Pill
+              key={at}
+              label={effect.replace(/^./, first => first.toUpperCase())}
+            />
           ))}
         </Row>
       )}

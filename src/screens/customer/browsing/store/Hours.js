@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { storeDayAt } from '../../../../../rules/openState.js';
-import { Card, Row, Section, Text } from '../../../../components';
+import { Card, Section, Text } from '../../../../components';
 import { useStoreTime } from '../../../../hooks/storeTime';
 import { radius, space, usePalette } from '../../../../theme';
 import { joinFacts } from '../../shared/productText';
@@ -15,14 +15,14 @@ const Day = ({ dayLabel, hoursLabel, note, isToday }) => {
       accessible
       style={[styles.day, isToday && { backgroundColor: palette.tint }]}
     >
-      <Row spread wrap gap={0} style={styles.line}>
+      <View style={styles.line}>
         <Text {...look}>
           {joinFacts(dayLabel, isToday && t('browsing.info.today'))}
         </Text>
         <Text {...look} style={styles.end}>
           {hoursLabel}
         </Text>
-      </Row>
+      </View>
       {Boolean(note) && (
         <Text variant="caption" color="muted" style={styles.end}>
           {note}
@@ -90,6 +90,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.tile,
   },
-  line: { columnGap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
   end: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
-  ChipRow,
   EmptyState,
   Header,
   QueryState,
@@ -15,14 +14,13 @@ import { useMenu } from '../../../../hooks/menus';
 import { useBuyAgain } from '../../../../hooks/reservations';
 import { useStanding } from '../../../../hooks/standing';
 import { selectCart } from '../../../../store/cart';
-import { space, usePalette } from '../../../../theme';
+import { space } from '../../../../theme';
 import MedicalOnlyNotice from '../../shared/MedicalOnlyNotice';
-import { categoryOptions } from '../categoryOptions';
 import ProductPair from '../ProductPair';
-import StaleNotice from '../StaleNotice';
 import { licenseAndDistance } from '../storeText';
 import CartFooter from './CartFooter';
-import { menuRows, menuSections } from './menuRows';
+import CategoryBar from './CategoryBar';
+import { menuRows, useMenuSections } from './menuRows';
 import StoreGate from './StoreGate';
 import StoreStatus from './StoreStatus';
 import { useContact } from './useContact';
@@ -33,7 +31,6 @@ const STICKY_ROWS = [1];
 
 const Menu = ({ store, navigation }) => {
   const { t } = useTranslation();
-  const palette = usePalette();
   const menu = useMenu(store.id);
   const contact = useContact(store);
   const isPatient = useStanding()?.isPatient;
@@ -45,8 +42,7 @@ const Menu = ({ store, navigation }) => {
   const scrolled = useRef({ offset: 0, barOffset: 0 }).current;
   const [chosen, setChosen] = useState(null);
 
-  const products = menu.data?.items;
-  const sections = useMemo(() => menuSections(products ?? []), [products]);
+  const sections = useMenuSections(menu.data?.items);
   const section = sections.find(({ category }) => category === chosen);
   const rows = useMemo(
     () =>
@@ -69,14 +65,12 @@ const Menu = ({ store, navigation }) => {
   const drawRow = ({ item }) => {
     if (item === CATEGORY_BAR) {
       return (
-        <View style={[styles.bar, { backgroundColor: palette.page }]}>
-          <ChipRow
-            label={t('browsing.categories')}
-            options={categoryOptions(sections.map(({ category }) => category))}
-            value={section?.category ?? null}
-            onChange={chooseCategory}
-          />
-        </View>
+        <CategoryBar
+          sections={sections}
+          value={section?.category ?? null}
+          onChange={chooseCategory}
+          mayBeStale={menu.mayBeStale}
+        />
       );
     }
     return item.category ? (
@@ -153,7 +147,6 @@ const Menu = ({ store, navigation }) => {
         {store.licenseType === 'medical' && (
           <MedicalOnlyNotice subject="store" />
         )}
-        {menu.mayBeStale && rows.length > 0 && <StaleNotice />}
       </View>
     </Screen>
   );
@@ -169,9 +162,4 @@ export default Store;
 
 const styles = StyleSheet.create({
   summary: { gap: space.md },
-  bar: {
-    marginHorizontal: -space.lg,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-  },
 });

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Row, Text } from '../../../../components';
+import { Button, Card, Pill, Row, Text } from '../../../../components';
 import { useStoreTime } from '../../../../hooks/storeTime';
 import { space } from '../../../../theme';
 import DeliveryLine from '../DeliveryLine';
 import { showStores } from '../home/showStores';
-import OpenBadge from '../OpenBadge';
 import StoreArt from '../StoreArt';
-import { deliveryOf } from '../storeText';
+import { deliveryOf, openBadgeOf } from '../storeText';
 
 /** Whether the store is open and delivers, over a row of `actions` (Button props). */
 const StoreStatus = ({ store, actions }) => {
@@ -21,7 +20,7 @@ const StoreStatus = ({ store, actions }) => {
       <Row gap={space.md}>
         <StoreArt store={store} size={64} />
         <View style={styles.words}>
-          <OpenBadge store={store} now={now} />
+          <Pill {...openBadgeOf(store, now)} />
           <Text selectable variant="caption" color="muted">
             {store.address}
           </Text>

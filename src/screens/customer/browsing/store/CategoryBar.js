@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../../../components';
+import { space, usePalette } from '../../../../theme';
+import { categoryOptions } from '../categoryOptions';
+import StaleNotice from '../StaleNotice';
+
+/** It stays at the top of the menu, so it also carries the warning about stock. */
+const CategoryBar = ({ sections, value, onChange, mayBeStale }) => {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  return (
+    <View style={[styles.bar, { backgroundColor: palette.page }]}>
+      <ChipRow
+        label={t('browsing.categories')}
+        options={categoryOptions(sections.map(({ category }) => category))}
+        value={value}
+        onChange={onChange}
+      />
+      {mayBeStale && <StaleNotice />}
+    </View>
+  );
+};
+
+export default CategoryBar;
+
+const styles = StyleSheet.create({
+  bar: {
+    gap: space.sm,
+    marginHorizontal: -space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+});
