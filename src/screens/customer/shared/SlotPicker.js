@@ -122,6 +122,6 @@ export default SlotPicker;
 
 const styles = StyleSheet.create({
   picker: { gap: space.md },
-  days: { flex: 1, marginLeft: 0 },
+  days: { flexGrow: 1, flexShrink: 1, flexBasis: 0, marginLeft: 0 },
   slot: { flexGrow: 1, paddingHorizontal: space.xs },
 });
