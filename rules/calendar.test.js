@@ -5,6 +5,7 @@ import {
   addDays,
   daysBetween,
   formatDate,
+  formatMonth,
   isCalendarDate,
   parseTypedDate,
 } from './calendar.js';
@@ -35,6 +36,7 @@ test('typed dates are ISO or month first', () => {
 test('a date is shown with its month in words', () => {
   expect(formatDate('2027-01-06')).toBe('Jan 6, 2027');
   expect(formatDate('1999-12-31')).toBe('Dec 31, 1999');
+  expect(formatMonth('2027-09-30')).toBe('September 2027');
 });
 
 test('days are counted across leap days and clock changes', () => {

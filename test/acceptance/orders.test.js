@@ -226,8 +226,17 @@ describe('a reservation', () => {
     );
   });
 
-  test('a completed order leads to a review of each product', async () => {
-    await openReservation(await world.buy(sam, [[haze], [mints]]));
+  test('a patient is told to bring the card, and that no tax is due', async () => {
+    sam = await world.addPatient();
+    await openReservation(await world.reserve(sam, [[haze]]));
+    await see('Cash or debit, your ID and your medical card.');
+    await see('Exempt (medical)');
+  });
+
+  test('a completed order leads to a review of each product, even one since delisted', async () => {
+    const order = await world.buy(sam, [[haze], [mints]]);
+    await world.setMenu(store, [{}]);
+    await openReservation(order);
     await findControl('Write a review of Maple Haze');
     await press('Write a review of Harbor Mints');
     await findControl('5 stars');

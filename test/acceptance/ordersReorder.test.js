@@ -8,6 +8,7 @@ import {
   restartApp,
   see,
   seeNo,
+  type,
 } from '../support/app';
 
 const { world } = backend;
@@ -125,6 +126,18 @@ describe('Confirm', () => {
     await expectReserved({ totalCents: 4804 });
   });
 
+  test('a Confirm that never reached the server can be retried', async () => {
+    await buyThenList([1]);
+    await orderAgain();
+    await findControl(CONFIRM, { disabled: false });
+    network.takeServerDown();
+    await press(CONFIRM);
+    await see(/^We didn't hear back/);
+    network.restore();
+    await press('Retry · $48.04');
+    await expectReserved({ totalCents: 4804 });
+  });
+
   test('it leaves an existing cart alone', async () => {
     await buyThenList([2]);
     await fillCartAndReturn();
@@ -165,6 +178,15 @@ describe('lines that need a decision', () => {
     await orderAgain();
     await see('Only 2 of 3 left');
     await press('Add to cart');
+    await see('Reduced from 3: only 2 in stock');
+  });
+
+  test('two old batches that lead to one short listing keep what it has', async () => {
+    store = await world.setMenu(store, [{ sku: 'OLD' }, HAZE]);
+    await buyThenList([2, 1], [{ ...HAZE, stock: 2 }]);
+    await orderAgain();
+    await press('Add to cart');
+    await findControl('Cart, 2');
     await see('Reduced from 3: only 2 in stock');
   });
 
@@ -240,6 +262,20 @@ describe('the store and the address', () => {
     await press('Change items in the cart');
     await press(/^(Replace|Start)/);
     await findControl('Cart, 2');
+  });
+
+  test('with no address left, one added from the preview is used', async () => {
+    await buyThenList([1]);
+    await backend.as(sam).delete(`/addresses/${sam.addressId}`);
+    await orderAgain();
+    await press('Add an address', { nth: 0 });
+    await type('Street address', '150 Carter');
+    await press(/^150 Carter/);
+    await press('Save address');
+    await press(CONFIRM);
+    await expectReserved({
+      address: { line: expect.stringMatching(/^150 Carter/) },
+    });
   });
 
   test('a deleted address is never replaced unasked', async () => {

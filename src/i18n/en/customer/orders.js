@@ -1,6 +1,5 @@
 export default {
   slot: '{{dayLabel}}, {{timeLabel}}',
-  more: '{{names}} and {{count}} more',
   browse: 'Browse stores',
   buyAgain: 'Buy again',
   program: { adultUse: 'Adult use', medical: 'Medical' },
@@ -108,7 +107,7 @@ export default {
   },
   move: {
     action: 'Change time',
-    current: 'Now {{slot}}',
+    current: 'Booked for {{slot}}',
     kept: 'Your items stay held, and your total stays {{amount}}.',
     choose: 'Choose a new time',
     confirm: 'Move to {{slot}}',
@@ -147,9 +146,9 @@ export default {
     changeTime: 'Change time: {{slot}}',
     changeAddress: 'Change address: {{address}}',
     confirm: 'Confirm · {{amount}}',
-    payAtDoor: '{{slot}} · pay at the door',
+    summary: '{{slot}} · to {{place}}',
     toCart: 'Add to cart',
-    toCartHint: 'This order needs a look. You can finish it in the cart.',
+    toCartHint: 'Check what changed, then finish in the cart.',
     chooseFirst: 'Choose a listing above to go on.',
     changed: 'Not reserved: something changed just now. Check the order above.',
     unanswered: "We didn't hear back. Retrying will never reserve twice.",
@@ -182,7 +181,7 @@ export default {
     store: {
       unlicensed: '{{name}} is no longer licensed',
       not_delivering: '{{name}} is not delivering',
-      hint: 'You can find the same products at another store.',
+      hint: 'Another store may have the same products.',
       find: 'See stores that deliver',
     },
     otherStore: {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../../rules/calendar.js';
 import { canChangeSlot } from '../../../../rules/statusMoves.js';
-import { Button, IconButton, ListRow, Text, toast } from '../../../components';
+import { IconButton, ListRow, Text, toast } from '../../../components';
 import { useOnline } from '../../../hooks/connection';
 import { callPhone } from '../../../services/sharing';
 import { addressLine } from '../shared/addressText';
@@ -13,7 +13,10 @@ const DeliveryDetails = ({ order }) => {
   const navigation = useNavigation();
   const isOnline = useOnline();
   const { slot, address, store } = order;
+  const canMove = isOnline && canChangeSlot(order.status);
 
+  const changeTime = () =>
+    navigation.navigate('Reschedule', { reservationId: order.id });
   const call = async () => {
     if (!(await callPhone(store.phone))) {
       toast.info(t('orders.detail.dial', { phone: store.phone }));
@@ -24,27 +27,23 @@ const DeliveryDetails = ({ order }) => {
     <>
       <ListRow
         icon="clock-outline"
-        title={slot.timeLabel}
-        subtitle={formatDate(slot.date)}
-        trailing={
-          canChangeSlot(order.status) ? (
-            <Button
-              small
-              kind="secondary"
-              label={t('orders.move.action')}
-              disabled={!isOnline}
-              onPress={() =>
-                navigation.navigate('Reschedule', { reservationId: order.id })
-              }
-            />
-          ) : null
-        }
-      />
+        title={`${formatDate(slot.date)}, ${slot.timeLabel}`}
+        onPress={canMove ? changeTime : undefined}
+        label={canMove ? t('orders.move.action') : undefined}
+      >
+        {canMove && (
+          <Text variant="label" color="primary">
+            {t('orders.move.action')}
+          </Text>
+        )}
+      </ListRow>
       {address && (
         <ListRow
           icon="map-marker-outline"
-          title={addressLine(address)}
-          subtitle={address.instructions}
+          title={address.label}
+          subtitle={[addressLine(address), address.instructions]
+            .filter(Boolean)
+            .join('\n')}
         />
       )}
       <ListRow

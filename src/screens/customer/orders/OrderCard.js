@@ -110,7 +110,6 @@ const OrderCard = ({ order }) => {
         {isOpen(status) ? (
           <Button
             small
-            icon="map-marker-path"
             label={t('orders.card.track')}
             onPress={go('Reservation')}
           />

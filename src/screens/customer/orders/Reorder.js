@@ -4,7 +4,6 @@ import { useDispatch } from 'react-redux';
 import {
   Button,
   Card,
-  Divider,
   Header,
   ListRow,
   QueryState,
@@ -20,7 +19,7 @@ import SlotPicker from '../shared/SlotPicker';
 import { useAddToCart } from '../shared/useAddToCart';
 import ReorderFooter from './ReorderFooter';
 import ReorderLine from './ReorderLine';
-import { cartLinesOf, cutDown } from './reorderLines';
+import { cartLinesOf, changedFirst, cutDown } from './reorderLines';
 import ReorderNotices from './ReorderNotices';
 import { useReorderDraft } from './useReorderDraft';
 
@@ -95,11 +94,8 @@ const Reorder = ({ navigation, route }) => {
                 addToCart(cartLines => cutDown(cartLines, quantities, code))
               }
             />
-            {isDelivering && (
-              <WhenAndWhere slot={slot} address={address} onOpen={setSheet} />
-            )}
             <Card>
-              {lines.map(line => (
+              {changedFirst(lines).map(line => (
                 <ReorderLine
                   key={line.previous.id}
                   line={line}
@@ -107,13 +103,15 @@ const Reorder = ({ navigation, route }) => {
                   onPick={productId => draft.pick(line, productId)}
                 />
               ))}
-              {quote && (
-                <>
-                  <Divider />
-                  <Totals of={quote} />
-                </>
-              )}
             </Card>
+            {isDelivering && (
+              <WhenAndWhere slot={slot} address={address} onOpen={setSheet} />
+            )}
+            {quote && (
+              <Card>
+                <Totals of={quote} totalLabel={t('orders.card.due')} />
+              </Card>
+            )}
             {!draft.needsDecision && (
               <Button
                 kind="quiet"

@@ -31,7 +31,7 @@ const ReorderFooter = ({ draft, onAddToCart }) => {
   const { confirm, isPending, error, unanswered } = useConfirm({ onReserved });
   useLostConfirm({ enabled: Boolean(error), onReserved });
 
-  const { lines, quote, slot, request } = draft;
+  const { lines, quote, slot, address, request } = draft;
   const isLost = Boolean(error && unanswered);
   const refusal = error?.problems ? t('orders.reorder.changed') : null;
   const failure = isLost
@@ -39,7 +39,7 @@ const ReorderFooter = ({ draft, onAddToCart }) => {
     : error && (refusal ?? errorText(error));
 
   // Its own hold can make the order look short while Confirm is still under way.
-  if (draft.needsDecision && !isPending) {
+  if (draft.needsDecision && !(isPending && slot && address)) {
     const mustChoose = lines.some(awaitsChoice);
     const isEmpty = lines.every(line => line.qty === 0);
     const hint = mustChoose
@@ -70,7 +70,10 @@ const ReorderFooter = ({ draft, onAddToCart }) => {
     <>
       <Hint isError={Boolean(failure)}>
         {failure ||
-          t('orders.reorder.payAtDoor', { slot: t('orders.slot', slot) })}
+          t('orders.reorder.summary', {
+            slot: t('orders.slot', slot),
+            place: address.label,
+          })}
       </Hint>
       <Button
         label={label}

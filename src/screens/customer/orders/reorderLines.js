@@ -1,3 +1,4 @@
+import { CHANGES } from '../../../../rules/reorder.js';
 import { productOfItem } from '../../../components/orders/OrderLines';
 
 /** The pick of a customer who wants none of a line's listings. */
@@ -35,6 +36,12 @@ export const isWhole = line => line.qty === line.previous.qty;
 
 export const awaitsChoice = line => line.change === 'choose' && !line.pick;
 
+/** So that no change hides below the fold while Confirm is in view. */
+export const changedFirst = lines =>
+  [...lines].sort(
+    (a, b) => CHANGES.indexOf(a.change) - CHANGES.indexOf(b.change),
+  );
+
 /** The `items` of a quote or a reservation. */
 export const itemsOf = lines =>
   lines
@@ -68,14 +75,29 @@ const goneLine = ({ previous, reason }, store) => ({
 });
 
 /** The cart's lines. What is gone stays, at 0, to explain itself. */
-export const cartLinesOf = (lines, store) =>
-  lines
-    .filter(line => line.pick !== LEFT_OUT)
-    .map(line =>
-      line.product
-        ? { product: line.product, qty: line.qty, flag: flagOf(line) }
-        : goneLine(line, store),
-    );
+export function cartLinesOf(lines, store) {
+  const kept = lines.filter(line => line.pick !== LEFT_OUT);
+  const found = kept.filter(line => line.product);
+  const missing = kept
+    .filter(line => !line.product)
+    .map(line => {
+      // Another line took all of this one's listing. The cart caps their sum, and says so.
+      const sharer = found.find(
+        ({ product }) => product.id === line.previous.productId,
+      );
+      return sharer
+        ? { product: sharer.product, qty: line.previous.qty }
+        : goneLine(line, store);
+    });
+  return [
+    ...found.map(line => ({
+      product: line.product,
+      qty: line.qty,
+      flag: flagOf(line),
+    })),
+    ...missing,
+  ];
+}
 
 /** Cuts cart lines down to a problem's `quantities`, and flags them with its `code`. */
 export function cutDown(cartLines, quantities, code) {

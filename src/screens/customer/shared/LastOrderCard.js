@@ -51,14 +51,14 @@ const PastOrder = ({ order }) => {
           <Text variant="caption" color="muted">
             {t('orders.last.title')}
           </Text>
-          <Text variant="strong" numberOfLines={2}>
-            {others.length > 0
-              ? t('orders.more', {
-                  names: first.nameSnapshot,
-                  count: others.length,
-                })
-              : first.nameSnapshot}
+          <Text variant="strong" numberOfLines={1}>
+            {first.nameSnapshot}
           </Text>
+          {others.length > 0 && (
+            <Text variant="caption" color="muted">
+              {t('orders.card.more', { count: others.length })}
+            </Text>
+          )}
         </View>
         <Button
           small
@@ -94,6 +94,6 @@ export default LastOrderCard;
 const styles = StyleSheet.create({
   card: { padding: space.md },
   art: { borderRadius: radius.tile },
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: 90 },
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: 104 },
   again: { flexGrow: 1 },
 });
