@@ -1,0 +1,185 @@
+import { act } from '@testing-library/react-native';
+import { PROBLEM_CODES } from '../../rules/quote.js';
+import words from '../../src/i18n/en/customer/checkout';
+import {
+  backend,
+  device,
+  findControl,
+  network,
+  press,
+  see,
+  seeNo,
+} from '../support/app';
+import {
+  CONFIRM,
+  openCart,
+  openSchedule,
+  reservationsOf,
+} from '../support/appCheckout';
+
+async function confirmRefused(title, customer) {
+  await press(CONFIRM);
+  await see('Not reserved yet');
+  await see(title);
+  expect(await reservationsOf(customer)).toEqual([]);
+}
+
+async function confirmed(customer, button = CONFIRM) {
+  await press(button);
+  await see('Confirmation code');
+  const [reservation, ...others] = await reservationsOf(customer);
+  expect(others).toEqual([]);
+  return reservation;
+}
+
+test('every problem that a quote can have has words', () => {
+  expect(PROBLEM_CODES.filter(code => !words.problems[code]?.title)).toEqual(
+    [],
+  );
+});
+
+test('Acceptance check 2: 30 g of flower gets the limit error at Confirm, and no reservation', async () => {
+  const { customer } = await openSchedule({
+    menu: [{ size: '10g' }],
+    quantities: [3],
+  });
+  await confirmRefused('Over the purchase limit', customer);
+  await see(/2 g more than/);
+  await press('Reduce to fit');
+  expect((await confirmed(customer)).flowerEquivG).toBe(20);
+});
+
+test('Acceptance check 3: a pending customer gets "ID review pending" at Confirm', async () => {
+  const as = await backend.world.addCustomer({ verifyStatus: 'pending' });
+  await openSchedule({ as });
+  await confirmRefused('ID review pending', as);
+});
+
+test('Acceptance check 7: an address 50 km from a store with a 20 km radius is "Outside delivery area"', async () => {
+  const { customer } = await openSchedule({
+    cells: { lat: 41.7712, lng: -73.08 },
+  });
+  await see('Outside delivery area');
+  await confirmRefused('Outside delivery area', customer);
+  await press('Change address');
+  await see('Delivery address');
+});
+
+test('an unverified customer is led to ID capture', async () => {
+  await openSchedule({
+    as: await backend.world.addCustomer({ verifyStatus: 'none' }),
+  });
+  await see('Verify your ID to reserve');
+  await findControl('Verify my ID');
+});
+
+test('an ID that expires on Thursday does for Thursday, and not for Friday', async () => {
+  await openSchedule({
+    as: await backend.world.addCustomer({ idExpiresOn: '2027-01-07' }),
+  });
+  await press('Fri, Jan 8');
+  await press('5 – 6 PM');
+  await see('The ID we have is valid through Jan 7, 2027.');
+  await findControl('Add a new ID');
+  await press('Tomorrow');
+  await press('5 – 6 PM');
+  await seeNo('Your ID expires before this delivery');
+});
+
+test("a patient's card expires Thursday and the slot is Friday: quoted as adult use, with the reason", async () => {
+  const as = await backend.world.addPatient({
+    card: { expiresOn: '2027-01-07' },
+  });
+  await openSchedule({ as });
+  await see('Medical order');
+  await press('Fri, Jan 8');
+  await press('5 – 6 PM');
+  await see(/card expires before Jan 8, 2027/);
+  await seeNo('The total has changed');
+  expect(await confirmed(as)).toMatchObject({
+    program: 'adultUse',
+    totalCents: 4804,
+  });
+});
+
+test('the calendar picks the day', async () => {
+  const { customer } = await openSchedule();
+  await press('Choose from a calendar');
+  act(() => device.pickDate('2027-01-10'));
+  await findControl('Sun, Jan 10', { checked: true });
+  await press('5 – 6 PM');
+  expect((await confirmed(customer)).slotStart).toBe(
+    '2027-01-10T22:00:00.000Z',
+  );
+});
+
+test('a slot that fills shows as full, and one tap takes the next', async () => {
+  const { customer, store } = await openSchedule({
+    menu: [{}, { name: 'Birch Kush' }],
+    cells: { slotCapacity: 1 },
+  });
+  await findControl('1 – 2 PM', { checked: true });
+  await backend.world.reserve(await backend.world.addCustomer(), [
+    [store.products[1]],
+  ]);
+  await confirmRefused('That time just filled up', customer);
+  await findControl('1 – 2 PM · Full', { disabled: true });
+  await press('Take Wed, Jan 6, 2 – 3 PM');
+  expect((await confirmed(customer)).slot.timeLabel).toBe('2 – 3 PM');
+});
+
+test('a slot that comes too close is never swapped unasked', async () => {
+  const { customer } = await openSchedule();
+  await backend.clock.advance(60_000);
+  await confirmRefused('That time is no longer offered', customer);
+  await press('Take Wed, Jan 6, 2 – 3 PM');
+  expect((await confirmed(customer)).slot.timeLabel).toBe('2 – 3 PM');
+});
+
+test("a cart that today's limit has no room for starts on tomorrow", async () => {
+  const as = await backend.world.addCustomer();
+  const other = await backend.world.addStore({ menu: [{}] });
+  await backend.world.reserve(as, [[other.products[0], 8]]);
+  await openSchedule({ as });
+  await findControl('Tomorrow', { checked: true });
+  await seeNo('Over the purchase limit');
+});
+
+test('Confirm gets a 409, the customer reduces the line and confirms with the same key: reserved', async () => {
+  network.blockSockets();
+  const { customer, product } = await openSchedule({
+    menu: [{ stock: 3 }],
+    quantities: [3],
+  });
+  await backend.world.reserve(await backend.world.addCustomer(), [
+    [product, 1],
+  ]);
+  await confirmRefused('Maple Haze: only 2 left.', customer);
+  await press("Take what's left");
+  expect((await confirmed(customer)).items[0].qty).toBe(2);
+  expect(await backend.world.stockOf(product)).toBe(0);
+});
+
+test('the price rises between the quote and Confirm: the customer sees the new total first', async () => {
+  network.blockSockets();
+  const { customer, store } = await openSchedule();
+  await backend.world.setMenu(store, [{ price: '50.00' }]);
+  await confirmRefused('The total has changed', customer);
+  expect((await confirmed(customer, 'Reserve for $60.06')).totalCents).toBe(
+    6006,
+  );
+});
+
+test('a store that stops taking reservations says so', async () => {
+  const { customer, store } = await openSchedule();
+  await backend.world.changeStore(store, { active: false });
+  await confirmRefused("This store can't take this reservation", customer);
+  await findControl('Find another store', { nth: 0 });
+});
+
+test('with no address Confirm waits, and says why', async () => {
+  await openCart({ as: await backend.world.addCustomer({ address: null }) });
+  await press('Schedule delivery');
+  await see('Add an address first');
+  await findControl(CONFIRM, { disabled: true });
+});
