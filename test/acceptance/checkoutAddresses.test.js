@@ -32,7 +32,7 @@ async function typeUnlisted(zip) {
   await type('Street address', '9 Unheard Lane');
   await see('No listed address fits that.');
   await press("My address isn't listed");
-  await see('We check unlisted addresses by hand');
+  await see('Our team checks unlisted addresses');
   await type('Town', 'Manchester');
   await type('ZIP code', zip);
   await press('Save address');

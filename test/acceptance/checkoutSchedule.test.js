@@ -44,7 +44,7 @@ test('Acceptance check 2: 30 g of flower gets the limit error at Confirm, and no
     quantities: [3],
   });
   await confirmRefused('Over the purchase limit', customer);
-  await see(/2 g more than/);
+  await see(/2 g over what/);
   await press('Reduce to fit');
   expect((await confirmed(customer)).flowerEquivG).toBe(20);
 });
@@ -175,6 +175,17 @@ test('a store that stops taking reservations says so', async () => {
   await backend.world.changeStore(store, { active: false });
   await confirmRefused("This store can't take this reservation", customer);
   await findControl('Find another store', { nth: 0 });
+});
+
+test('ten open reservations lead to the orders', async () => {
+  const as = await backend.world.addCustomer();
+  const other = await backend.world.addStore({ menu: [{ size: '1g' }] });
+  for (let made = 0; made < 10; made += 1) {
+    await backend.world.reserve(as, [[other.products[0]]]);
+  }
+  await openCart({ as });
+  await see('Too many open reservations');
+  await findControl('See my orders');
 });
 
 test('with no address Confirm waits, and says why', async () => {

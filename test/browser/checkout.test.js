@@ -82,6 +82,8 @@ test("the phone is set to Los Angeles: the same slots, in the store's time, from
   await see(page, 'Delivery address');
   await checkScreen(page, 'checkout-address-sheet');
   await press(page, 'Close');
+  await press(page, 'Tomorrow');
+  await see(page, 'Thu, Jan 7 · Connecticut time');
   await press(page, 'Choose from a calendar');
   await type(page, 'Delivery date', '2027-01-09');
   await press(page, '9 – 10 AM');
@@ -121,6 +123,13 @@ test('Acceptance check 7: an address 50 km from a store with a 20 km radius is "
   const shopper = await openCart(t, { cells: { lng: -73.08 } });
   await confirmRefused(shopper, 'Outside delivery area');
   await checkScreen(shopper.page, 'checkout-outside');
+  await press(shopper.page, 'See stores that deliver');
+  await shopper.page
+    .getByRole('checkbox', { name: /Delivers/, checked: true })
+    .waitFor();
+  await openTab(shopper.page, 'Cart');
+  await press(shopper.page, 'Add more from this store');
+  await see(shopper.page, 'Pear Gummies');
 });
 
 test('Acceptance check 11: in airplane mode Confirm and the cart are disabled', async t => {

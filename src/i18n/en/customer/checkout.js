@@ -125,7 +125,7 @@ export default {
     },
     over_limit: {
       title: 'Over the purchase limit',
-      message: 'This order is {{over}} more than the state allows you to buy.',
+      message: 'This order is {{over}} over what you may buy.',
     },
     too_many_open: {
       title: 'Too many open reservations',
@@ -168,7 +168,7 @@ export default {
     date: 'Delivery date',
     full: '{{timeLabel}} · Full',
     when: '{{dayLabel}}, {{timeLabel}}',
-    zone: "Times are the store's, in {{state}}.",
+    zone: '{{day}} · {{state}} time',
     none: 'This store has no delivery times in the next seven days.',
     noneThatDay: 'No deliveries on that day. Pick another.',
   },
@@ -193,7 +193,7 @@ export default {
     eyebrow: 'Reservation sent',
     title: "You're all set",
     code: 'Confirmation code',
-    next: '{{store}} will accept it shortly, and we will let you know.',
+    next: "We'll let you know when {{store}} accepts it.",
     earlierTitle: 'Your earlier Confirm had gone through',
     earlierMessage:
       'This is that reservation. The changes you made afterward are not in it.',
@@ -225,7 +225,7 @@ export default {
     noMatch: 'No listed address fits that.',
     notListed: "My address isn't listed",
     searchAgain: 'Search again',
-    unlistedTitle: 'We check unlisted addresses by hand',
+    unlistedTitle: 'Our team checks unlisted addresses',
     unlistedMessage:
       'Until then we place it at the center of its ZIP code, so distances are rough, and your first order there may take longer to be accepted.',
     line: 'House number and street',

@@ -38,9 +38,11 @@ const Details = ({ reservation }) => {
         >
           {code}
         </Text>
-        <Text variant="caption" color="muted" center>
-          {t('checkout.confirmation.next', { store: store.name })}
-        </Text>
+        {reservation.status === 'requested' && (
+          <Text variant="caption" color="muted" center>
+            {t('checkout.confirmation.next', { store: store.name })}
+          </Text>
+        )}
       </Card>
       <ListRow
         icon="clock-outline"

@@ -12,7 +12,8 @@ const EmptyCart = () => {
       message={t('checkout.cart.emptyMessage')}
       action={{
         label: t('checkout.cart.browse'),
-        onPress: () => navigation.navigate('HomeTab', { screen: 'Home' }),
+        onPress: () =>
+          navigation.navigate('HomeTab', { screen: 'Home', pop: true }),
       }}
     />
   );

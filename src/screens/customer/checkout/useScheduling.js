@@ -52,18 +52,25 @@ export function useScheduling(options) {
   const isRepeat = Boolean(unanswered) && choiceOf(unanswered) === choice;
   const totalCents = isRepeat ? unanswered.expectedTotalCents : quotedCents;
 
+  // If the Confirm did go through, the quote counts its stock, slot and grams against it.
+  const [problemsWhenSent, setProblemsWhenSent] = useState([]);
+  const problems = isRepeat
+    ? []
+    : [...(quote.data?.problems ?? []), ...priceChange];
+
   return {
     ...priced,
     confirming,
     totalCents,
     slot: slots?.find(({ start }) => start === request.slotStart),
     isRetry: isRepeat && !confirming.isPending,
-    // If the Confirm did go through, the quote counts its stock, slot and grams against it.
-    problems: isRepeat ? [] : [...(quote.data?.problems ?? []), ...priceChange],
+    problems: confirming.isPending ? problemsWhenSent : problems,
     isReady:
       Boolean(request.addressId && request.slotStart) &&
       totalCents !== undefined,
-    submit: () =>
-      confirming.confirm({ ...request, expectedTotalCents: totalCents }),
+    submit() {
+      setProblemsWhenSent(problems);
+      confirming.confirm({ ...request, expectedTotalCents: totalCents });
+    },
   };
 }

@@ -21,7 +21,7 @@ function waysOut(problem, { navigate, ...on }) {
     );
   const takeSlot = nextSlot &&
     on.onSlot && ['takeSlot', () => on.onSlot(nextSlot)];
-  const findStore = open('findStore', 'HomeTab', { screen: 'Home' });
+  const findStore = open('findStore', 'HomeTab', { screen: 'Home', pop: true });
 
   const byCode = {
     id_pending: () => [open('seeId', 'IdCapture')],
@@ -33,7 +33,8 @@ function waysOut(problem, { navigate, ...on }) {
       on.onChangeAddress && ['changeAddress', on.onChangeAddress],
       open('findDelivering', 'HomeTab', {
         screen: 'Home',
-        params: { deliversToMe: true },
+        params: { filters: ['delivers'] },
+        pop: true,
       }),
     ],
     slot_unavailable: () => [takeSlot || findStore],
@@ -42,7 +43,9 @@ function waysOut(problem, { navigate, ...on }) {
       fitting.some(line => line.qty > 0) && change('fit', fitting),
       takeSlot || open('seeLimit', 'Allotment'),
     ],
-    too_many_open: () => [open('seeOrders', 'OrdersTab', { screen: 'Orders' })],
+    too_many_open: () => [
+      open('seeOrders', 'OrdersTab', { screen: 'Orders', pop: true }),
+    ],
     slot_full: () => [takeSlot || findStore],
     out_of_stock: () => [
       change(

@@ -17,6 +17,8 @@ import { useHealth } from '../../../hooks/connection';
 import { space } from '../../../theme';
 
 const SLOT_WIDTH = 96;
+// Empty cells keep a short last row as narrow as the others.
+const FILLERS = [0, 1, 2];
 
 const Slots = ({ slots, value, onChange, disabled }) => {
   const { t } = useTranslation();
@@ -48,7 +50,7 @@ const Slots = ({ slots, value, onChange, disabled }) => {
 
   return (
     <View style={styles.picker}>
-      <Row>
+      <Row gap={0}>
         <IconButton
           icon="calendar-month-outline"
           kind={hasCalendar ? 'primary' : 'secondary'}
@@ -74,6 +76,14 @@ const Slots = ({ slots, value, onChange, disabled }) => {
           onChange={browse}
         />
       )}
+      {health && ofDay.length > 0 && (
+        <Text variant="label" color="muted">
+          {t('checkout.slots.zone', {
+            day: ofDay[0].dayLabel,
+            state: health.stateName,
+          })}
+        </Text>
+      )}
       {ofDay.length === 0 ? (
         <Notice tone="neutral" message={t('checkout.slots.noneThatDay')} />
       ) : (
@@ -91,12 +101,10 @@ const Slots = ({ slots, value, onChange, disabled }) => {
               style={[styles.slot, width]}
             />
           ))}
+          {FILLERS.map(key => (
+            <View key={key} style={[styles.slot, width]} />
+          ))}
         </Row>
-      )}
-      {health && (
-        <Text variant="caption" color="muted">
-          {t('checkout.slots.zone', { state: health.stateName })}
-        </Text>
       )}
     </View>
   );
