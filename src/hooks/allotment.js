@@ -6,6 +6,7 @@ export const useAllotment = () =>
   useQuery({
     queryKey: ['allotment'],
     queryFn: ({ signal }) => api.get('/allotment', { signal }),
+    meta: { keepOffline: true },
   });
 
 /** Takes `{ date, flowerEquivG, note }`. */

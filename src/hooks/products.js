@@ -42,10 +42,11 @@ export const useOffers = productId =>
   });
 
 /** Takes the parameters of `GET /products`. The last results stay while the next load. */
-export const useProductSearch = params =>
+export const useProductSearch = (params, { enabled }) =>
   usePagedList({
     queryKey: ['search'],
     path: '/products',
     params,
+    enabled,
     placeholderData: keepPreviousData,
   });

@@ -1,16 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
-import { api } from '../api/client';
-
-const standingOf = ({ program, programReason }) => ({
-  isPatient: program === 'medical',
-  reason: programReason,
-});
+import { useAllotment } from './allotment';
 
 /** `{ isPatient, reason }` for today, or undefined until it is known. */
-export const useStanding = () =>
-  useQuery({
-    queryKey: ['allotment'],
-    queryFn: ({ signal }) => api.get('/allotment', { signal }),
-    select: standingOf,
-    meta: { keepOffline: true },
-  }).data;
+export function useStanding() {
+  const { data } = useAllotment();
+  return (
+    data && {
+      isPatient: data.program === 'medical',
+      reason: data.programReason,
+    }
+  );
+}

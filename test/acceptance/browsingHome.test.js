@@ -88,13 +88,13 @@ test('filters narrow the list, and an empty list offers all stores again', async
 test('"Outside delivery area" leads to the stores that deliver, from a card and from a store', async () => {
   await addStores();
   await openHome();
-  await press('See stores that deliver');
+  await press(/See who delivers/);
   await seeInOrder(NAMES, [MANCHESTER, HARTFORD]);
 
   await press('Delivers to me', { checked: true });
   await openCard(WILLIMANTIC);
   await findControl('Directions');
-  await press('See stores that deliver');
+  await press(/See who delivers/);
   await seeInOrder(NAMES, [MANCHESTER, HARTFORD]);
 });
 

@@ -209,7 +209,7 @@ describe('search', () => {
 
   test("Home's field searches every store by prefix, ignoring case and accents", async () => {
     await press('Search products and brands');
-    await seeInOrder(NAMES, ['Crème Kush', 'Lemon Drops', 'Maple Haze']);
+    await see('Browse by category');
     await type('Search products and brands', 'CREM');
     await seeInOrder(NAMES, ['Crème Kush']);
     await openCard('Crème Kush');
@@ -243,6 +243,7 @@ describe('search', () => {
     await press('Indica', { role: 'radio' });
     await apply([]);
     await press('Clear filters');
-    await seeInOrder(NAMES, ['Crème Kush', 'Lemon Drops', 'Maple Haze']);
+    await press('Flower');
+    await seeInOrder(NAMES, ['Crème Kush', 'Maple Haze']);
   });
 });

@@ -75,6 +75,8 @@ for (const colorScheme of ['light', 'dark']) {
     await see(page, /cheapest first/);
     await check('compare');
     await openTab(page, 'Search');
+    await check('search-start');
+    await press(page, 'Edibles');
     await control(page, /^Add /).first().waitFor();
     await check('search');
     await press(page, 'Filters');

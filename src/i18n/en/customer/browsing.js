@@ -61,8 +61,7 @@ export default {
     today: 'Delivers to you, next slot {{time}}',
     tomorrow: 'Delivers to you, next slot tomorrow {{time}}',
     later: 'Delivers to you, next slot {{day}}, {{time}}',
-    whoDoes: 'See who delivers',
-    seeOthers: 'See stores that deliver',
+    seeOthers: 'See who delivers',
   },
   store: {
     title: 'Store',
@@ -170,7 +169,6 @@ export default {
     elsewhere: 'Find it at another store',
     compare: 'Compare prices',
     compareHint: 'See every store that carries it',
-    storeHint: 'See the whole menu',
     quantity: 'quantity',
     add: 'Add · {{total}}',
     addLabel: 'Add to cart',
@@ -205,6 +203,7 @@ export default {
   search: {
     title: 'Search',
     eyebrow: 'Every licensed store',
+    browse: 'Browse by category',
     field: 'Search products and brands',
     filters: 'Filters',
     category: 'Category',

@@ -42,11 +42,11 @@ function deliversToYouText({ nextSlot, schedule }, now) {
   });
 }
 
-/** Whether and when a store delivers, as `{ text, icon, color, isOutside }`. */
+/** Whether and when a store delivers, as `{ text, icon, color, isOutside, isShut }`. */
 export function deliveryOf(store, now) {
-  if (!store.takesReservations) {
+  if (!store?.takesReservations) {
     const text = i18next.t('browsing.delivery.none');
-    return { text, icon: 'information-outline', color: 'muted' };
+    return { text, icon: 'information-outline', color: 'muted', isShut: true };
   }
   if (store.deliversToYou === null) {
     const miles = milesText(store.deliveryRadiusKm);

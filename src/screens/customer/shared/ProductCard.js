@@ -54,7 +54,7 @@ const ProductCard = ({
   const { t } = useTranslation();
   const palette = usePalette();
   const navigation = useNavigation();
-  const { name, stock } = product;
+  const { name, brand, stock } = product;
   const price = formatCents(product.priceCents);
   const marks = [
     stock <= FEW_LEFT && stockMark(product),
@@ -62,12 +62,9 @@ const ProductCard = ({
     isBoughtBefore && { tone: 'success', label: t('browsing.card.bought') },
   ].filter(Boolean);
   const tag = strainText(product) ?? t(`common.category.${product.category}`);
-  const details = [
-    product.brand,
-    potencyText(product),
-    showStore && product.dispensaryName,
-  ].filter(Boolean);
-  const spoken = [name, price, sizeText(product), tag, ...details]
+  const potency = potencyText(product);
+  const seller = showStore && product.dispensaryName;
+  const spoken = [name, price, sizeText(product), tag, brand, potency, seller]
     .concat(marks.map(mark => mark.label))
     .filter(Boolean);
 
@@ -98,11 +95,21 @@ const ProductCard = ({
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
-          {details.map((line, at) => (
-            <Text key={at} variant="caption" color="muted" numberOfLines={1}>
-              {line}
+          {Boolean(brand) && (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {brand}
             </Text>
-          ))}
+          )}
+          {potency && (
+            <Text variant="caption" color="muted">
+              {potency}
+            </Text>
+          )}
+          {seller && (
+            <Text variant="label" numberOfLines={2}>
+              {seller}
+            </Text>
+          )}
           {marks.length > 0 && (
             <Row wrap gap={space.xs} style={styles.marks}>
               {marks.map(mark => (

@@ -54,14 +54,10 @@ const StoreCard = ({ store, now, lacksCard, onSeeOthers }) => {
         )}
       </Touchable>
       {delivery.isOutside && (
-        <Touchable
-          label={t('browsing.delivery.seeOthers')}
-          onPress={onSeeOthers}
-          style={footStyle}
-        >
+        <Touchable onPress={onSeeOthers} style={footStyle}>
           <DeliveryLine delivery={delivery} style={styles.reason} />
           <Text variant="label" color="primary" style={styles.link}>
-            {t('browsing.delivery.whoDoes')}
+            {t('browsing.delivery.seeOthers')}
           </Text>
         </Touchable>
       )}

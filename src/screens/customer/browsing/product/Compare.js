@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatCents } from '../../../../../rules/money.js';
 import { obstacleTo } from '../../../../../rules/reorder.js';
-import { seenFrom } from '../../../../../rules/storeFinder.js';
 import {
   Button,
   Card,
@@ -17,19 +16,16 @@ import {
   Touchable,
   toast,
 } from '../../../../components';
-import { useNow } from '../../../../hooks/clock';
 import { useOnline } from '../../../../hooks/connection';
-import { useOrigin } from '../../../../hooks/origin';
 import { useOffers } from '../../../../hooks/products';
 import { useStanding } from '../../../../hooks/standing';
-import { useStores } from '../../../../hooks/stores';
 import { selectQuantity } from '../../../../store/cart';
-import { space } from '../../../../theme';
+import { TOUCH_TARGET, space } from '../../../../theme';
 import { joinFacts, sizeText } from '../../shared/productText';
 import { stockMark } from '../../shared/stockMark';
 import { storeOf, useAddToCart } from '../../shared/useAddToCart';
 import DeliveryLine from '../DeliveryLine';
-import { deliveryOf } from '../storeText';
+import { useDeliveryOf } from './useDeliveryOf';
 
 const Offer = ({ offer, delivery, canAdd, onPress }) => {
   const { t } = useTranslation();
@@ -95,23 +91,19 @@ const Compare = ({ route, navigation }) => {
   const { t } = useTranslation();
   const { productId } = route.params;
   const query = useOffers(productId);
-  const stores = useStores().data?.items;
-  const { origin } = useOrigin();
+  const deliveryOf = useDeliveryOf();
   const isPatient = useStanding()?.isPatient;
-  const now = useNow();
   const offers = query.data?.items ?? [];
   const viewed = offers.find(({ id }) => id === productId) ?? offers[0];
 
   const drawOffer = ({ item: offer }) => {
     const { id, dispensaryId } = offer;
-    const store = stores?.find(listed => listed.id === dispensaryId);
+    const delivery = deliveryOf(dispensaryId);
     return (
       <Offer
         offer={offer}
-        delivery={store && deliveryOf(seenFrom(store, origin), now)}
-        canAdd={
-          !obstacleTo(offer, isPatient) && store?.takesReservations !== false
-        }
+        delivery={delivery}
+        canAdd={!obstacleTo(offer, isPatient) && !delivery?.isShut}
         onPress={() =>
           navigation.push('Product', { productId: id, dispensaryId })
         }
@@ -155,7 +147,7 @@ const Compare = ({ route, navigation }) => {
 export default Compare;
 
 const styles = StyleSheet.create({
-  summary: { gap: space.sm, minHeight: 44 },
+  summary: { gap: space.sm, minHeight: TOUCH_TARGET },
   top: { alignItems: 'flex-start' },
   words: { flex: 1 },
   marks: { flexShrink: 1 },

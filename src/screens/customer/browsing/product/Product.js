@@ -9,30 +9,29 @@ import {
   Pill,
   ProductArt,
   QueryState,
-  Row,
   Screen,
 } from '../../../../components';
 import { useCartCount } from '../../../../hooks/cart';
 import { useProduct } from '../../../../hooks/products';
 import { useReviews } from '../../../../hooks/reviews';
 import { useStanding } from '../../../../hooks/standing';
-import { useStore } from '../../../../hooks/stores';
-import { radius, space, usePalette } from '../../../../theme';
+import { radius, space } from '../../../../theme';
 import MedicalOnlyNotice from '../../shared/MedicalOnlyNotice';
+import DeliveryLine from '../DeliveryLine';
 import StaleNotice from '../StaleNotice';
 import { showCart } from '../store/CartFooter';
 import AddFooter from './AddFooter';
 import ProductFacts from './ProductFacts';
 import { Review, ReviewSummary } from './Reviews';
+import { useDeliveryOf } from './useDeliveryOf';
 
 const Details = ({ product, mayBeStale, navigation }) => {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { id: productId, dispensaryId } = product;
   const reviews = useReviews(productId);
-  const store = useStore(dispensaryId).data;
+  const delivery = useDeliveryOf()(dispensaryId);
   const obstacle = obstacleTo(product, useStanding()?.isPatient);
-  const isStoreShut = store === null || store?.takesReservations === false;
+  const isStoreShut = Boolean(delivery?.isShut);
   const compare = () => navigation.push('Compare', { productId });
 
   const cartButton = {
@@ -49,8 +48,8 @@ const Details = ({ product, mayBeStale, navigation }) => {
     <Screen
       header={
         <Header
-          eyebrow={product.brand}
-          title={product.name}
+          eyebrow={product.dispensaryName}
+          title={t(`common.category.${product.category}`)}
           actions={[cartButton]}
         />
       }
@@ -63,16 +62,14 @@ const Details = ({ product, mayBeStale, navigation }) => {
         onEndReached: reviews.loadMore,
       }}
     >
-      <ProductArt product={product} height={190} style={styles.art}>
-        <Row wrap gap={space.xs} style={styles.tags}>
+      <ProductArt product={product} height={170} style={styles.art}>
+        {product.medicalOnly && (
           <Pill
-            style={{ backgroundColor: palette.surface }}
-            label={t(`common.category.${product.category}`)}
+            tone="info"
+            label={t('browsing.card.medical')}
+            style={styles.mark}
           />
-          {product.medicalOnly && (
-            <Pill tone="info" label={t('browsing.card.medical')} />
-          )}
-        </Row>
+        )}
       </ProductArt>
       {mayBeStale && <StaleNotice />}
       {isStoreShut && <Notice message={t('browsing.product.storeShut')} />}
@@ -94,11 +91,12 @@ const Details = ({ product, mayBeStale, navigation }) => {
       <ListRow
         icon="storefront-outline"
         title={product.dispensaryName}
-        subtitle={t('browsing.product.storeHint')}
         onPress={() =>
           navigation.navigate('Store', { dispensaryId }, { pop: true })
         }
-      />
+      >
+        {delivery && <DeliveryLine delivery={delivery} />}
+      </ListRow>
       <ReviewSummary
         reviews={reviews}
         onWrite={() => navigation.push('WriteReview', { productId })}
@@ -128,5 +126,5 @@ export default Product;
 
 const styles = StyleSheet.create({
   art: { borderRadius: radius.card },
-  tags: { padding: space.md },
+  mark: { margin: space.md },
 });

@@ -28,6 +28,16 @@ const ProductFacts = ({ product }) => {
   };
   return (
     <Card>
+      <View>
+        {Boolean(product.brand) && (
+          <Text variant="label" color="muted">
+            {product.brand}
+          </Text>
+        )}
+        <Text role="heading" aria-level={2} variant="title">
+          {product.name}
+        </Text>
+      </View>
       <Row spread wrap>
         <Text variant="title" color="primary">
           {formatCents(product.priceCents)}

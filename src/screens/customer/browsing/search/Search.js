@@ -15,6 +15,7 @@ import { useBuyAgain } from '../../../../hooks/reservations';
 import { useStanding } from '../../../../hooks/standing';
 import { categoryOptions } from '../categoryOptions';
 import ProductPair, { inPairs } from '../ProductPair';
+import CategoryTiles from './CategoryTiles';
 import FilterSheet, { NO_FILTERS } from './FilterSheet';
 
 /** Its route may give a `category` to start with, and `isTyping` to raise the keyboard. */
@@ -28,10 +29,15 @@ const Search = ({ route: { params } }) => {
   });
   const [isFiltering, setFiltering] = useState(false);
   const q = useDebounced(text.trim());
-  const results = useProductSearch({ q, ...searchParamsOf(filters) });
+  const filterCount = Object.values(filters).filter(Boolean).length;
+  const isAsking = q !== '' || filterCount > 0;
+  const results = useProductSearch(
+    { q, ...searchParamsOf(filters) },
+    { enabled: isAsking },
+  );
   const isPatient = useStanding()?.isPatient;
   const boughtKeys = useBuyAgain().data?.boughtProductKeys;
-  const filterCount = Object.values(filters).filter(Boolean).length;
+  const chooseCategory = category => setFilters({ ...filters, category });
 
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -68,9 +74,9 @@ const Search = ({ route: { params } }) => {
           </Header>
         }
         scrollRef={list}
-        onRefresh={results.refetch}
+        onRefresh={() => isAsking && results.refetch()}
         list={{
-          data: inPairs(results.data?.items ?? []),
+          data: inPairs((isAsking && results.data?.items) || []),
           renderItem: ({ item }) => (
             <ProductPair
               left={item.left}
@@ -84,7 +90,7 @@ const Search = ({ route: { params } }) => {
           windowSize: 7,
           keyboardDismissMode: 'on-drag',
           onEndReached: results.loadMore,
-          ListEmptyComponent: (
+          ListEmptyComponent: isAsking ? (
             <QueryState query={results}>
               <EmptyState
                 icon="magnify"
@@ -93,15 +99,19 @@ const Search = ({ route: { params } }) => {
                 action={wayOut}
               />
             </QueryState>
+          ) : (
+            <CategoryTiles onChoose={chooseCategory} />
           ),
         }}
       >
-        <ChipRow
-          label={t('browsing.categories')}
-          options={categoryOptions()}
-          value={filters.category}
-          onChange={category => setFilters({ ...filters, category })}
-        />
+        {isAsking && (
+          <ChipRow
+            label={t('browsing.categories')}
+            options={categoryOptions()}
+            value={filters.category}
+            onChange={chooseCategory}
+          />
+        )}
       </Screen>
       <FilterSheet
         visible={isFiltering}
