@@ -18,7 +18,7 @@ export const OrderLine = ({ product, qty, children }) => (
   <Row gap={space.md} style={styles.line}>
     <ProductArt product={product} size={52} style={styles.art} />
     <View style={styles.words}>
-      <Row spread wrap gap={0} style={styles.top}>
+      <Row spread wrap style={styles.top}>
         <Text variant="strong" style={styles.name}>
           {qty ? `${qty} × ${product.name}` : product.name}
         </Text>
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
   art: { borderRadius: radius.tile },
   words: { flex: 1, gap: 2 },
-  top: { alignItems: 'flex-start', columnGap: space.sm },
+  top: { alignItems: 'flex-start', rowGap: 0 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

@@ -193,7 +193,7 @@ export default {
     eyebrow: 'Reservation sent',
     title: "You're all set",
     code: 'Confirmation code',
-    next: "We'll let you know when {{store}} accepts it.",
+    next: "We'll tell you as soon as {{store}} accepts your reservation.",
     earlierTitle: 'Your earlier Confirm had gone through',
     earlierMessage:
       'This is that reservation. The changes you made afterward are not in it.',
