@@ -1,13 +1,12 @@
-import { lazy, Suspense, useState } from 'react';
+import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { usePrivateImage } from '../hooks/privateImage';
 import { radius, space, usePalette } from '../theme';
 import Icon from './Icon';
+import ZoomViewer from './PlatformZoomViewer';
 import Text from './Text';
 import Touchable from './Touchable';
-
-const ZoomViewer = lazy(() => import('./ZoomViewer'));
 
 /**
  * The server's private image at `path`, or a `uri` already on the phone, named

@@ -24,7 +24,9 @@ test('an ID arrives in the open queue, is enlarged, and is approved with its bar
   const sam = await applicant();
   await press(/Sam Rivera/);
   await see('SAM RIVERA');
-  await findControl('Enlarge: Selfie');
+  await press('Enlarge: Selfie');
+  await findControl('Zoom in');
+  await press('Close');
   await press('Approve');
 
   await see('No IDs are waiting');

@@ -49,6 +49,14 @@ describe('the medical card', () => {
     await waitFor(() => expect(device.files.size).toBe(0));
   });
 
+  test('a patient who has not sent one is led from Home to its form', async () => {
+    await renderApp({
+      as: await world.addCustomer({ customerType: 'medical' }),
+    });
+    await press(/Add your medical card/);
+    await see('Your medical card');
+  });
+
   test('an expiring card leads to a renewal, and stays good while that waits', async () => {
     await renderApp({
       as: await world.addPatient({ card: { expiresOn: '2027-01-20' } }),
@@ -132,6 +140,6 @@ describe('the allotment', () => {
     await see('Thu, Jan 7');
     await seeNo('Note a purchase');
     await press(new RegExp(order.code));
-    await see('Maple Haze');
+    await see(/Maple Haze/);
   });
 });

@@ -66,6 +66,12 @@ test('three photos go for review and leave the phone, and the approval arrives b
   await see(/good through May 4, 2035/);
 });
 
+test('a newcomer can browse first', async () => {
+  await openId(await newcomer());
+  await press('Browse first, verify later');
+  await see('Verify your ID to reserve');
+});
+
 test('camera permission declared and not granted: a prompt; if denied, the reason and a link to settings', async () => {
   const sam = await newcomer();
   device.permissions.camera = 'denied';

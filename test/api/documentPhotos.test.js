@@ -95,7 +95,10 @@ test('a missing, unreadable or oversized photo is refused clearly, and nothing c
   });
   expect(
     await sendId(sam, { front: Buffer.alloc(MAX_PHOTO_BYTES + 1) }),
-  ).toMatchObject({ status: 413, body: { code: 'photo_too_large' } });
+  ).toMatchObject({
+    status: 413,
+    body: { code: 'photo_too_large', side: 'front' },
+  });
   expect(
     await sendCard(sam, { photo: Buffer.alloc(2 * MAX_PHOTO_BYTES) }),
   ).toMatchObject({ status: 413, body: { code: 'photo_too_large' } });

@@ -130,6 +130,14 @@ test('a driver sees only the approved ID’s front, and only while their job is 
   ]);
 });
 
+test('a driver is shown at most half of a short registry number', async t => {
+  const { world, flower, sam } = await setUp(t);
+  await world.addCard(sam, { registryNumber: '4321' });
+  const order = await world.reserve(sam, [[flower]]);
+  const { door } = await world.advance(order, 'en_route');
+  expect(door.registryNumberEnding).toBe('21');
+});
+
 test('deleting an account removes its documents, and its license brings the day’s purchases to the next one', async t => {
   const { server, world, desk, flower, sam, client } = await setUp(t);
   await sendCard(client);

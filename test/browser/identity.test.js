@@ -121,7 +121,15 @@ test('adult-use limits and a verified ID, in the dark and offline', async t => {
   await press(page, /Your ID expires soon/);
   await checkScreen(page, 'id-expiring');
 
+  const refusal = { code: 'too_often', message: 'Try again in a minute.' };
+  await page.route('**/allotment', route =>
+    route.fulfill({ status: 429, json: refusal }),
+  );
   await openFromProfile(page, /Purchase limits/);
+  await see(page, refusal.message);
+  await checkScreen(page, 'allotment-error');
+  await page.unroute('**/allotment');
+  await press(page, 'Retry');
   await see(page, '21 g');
   await checkScreen(page, 'allotment-adult');
   await see(page, 'Fri, Jan 8');

@@ -6,13 +6,20 @@ import { photoRefusal } from './imageReader.js';
 const TEXT_LIMITS = { fields: 10, fieldSize: 1024 };
 const TEXT_BYTES = 64 * 1024;
 
+/** A refusal names the photo at fault in `side`, so that only that one is taken again. */
+const blame = side => error => {
+  throw Object.assign(error, { extra: { side } });
+};
+
 async function readParts(request, files) {
   const parts = [];
   const limits = { ...TEXT_LIMITS, files, fileSize: MAX_PHOTO_BYTES };
   for await (const part of request.parts({ limits })) {
     parts.push([
       part.fieldname,
-      part.file ? await part.toBuffer() : part.value,
+      part.file
+        ? await part.toBuffer().catch(blame(part.fieldname))
+        : part.value,
     ]);
   }
   return Object.fromEntries(parts);
@@ -20,7 +27,7 @@ async function readParts(request, files) {
 
 function refuseForm(error) {
   throw error.code === 'FST_REQ_FILE_TOO_LARGE'
-    ? photoRefusal('photo_too_large')
+    ? Object.assign(photoRefusal('photo_too_large'), { extra: error.extra })
     : new Refusal(
         422,
         'invalid',
@@ -28,15 +35,29 @@ function refuseForm(error) {
       );
 }
 
+// The parser reads on past a limit, to the part's end, which a chunked upload need never send.
+const refuseAfter = (stream, maxBytes) =>
+  new Promise((_resolve, reject) => {
+    let room = maxBytes;
+    stream.on('data', function count(chunk) {
+      room -= chunk.length;
+      if (room < 0) {
+        stream.off('data', count);
+        reject(photoRefusal('photo_too_large'));
+      }
+    });
+  });
+
 /** A multipart form as `{ photos, fields }`. Every side is required, and empty fields are dropped. */
 export async function readUpload(request, sides) {
-  if (
-    request.headers['content-length'] >
-    sides.length * MAX_PHOTO_BYTES + TEXT_BYTES
-  ) {
+  const maxBytes = sides.length * MAX_PHOTO_BYTES + TEXT_BYTES;
+  if (request.headers['content-length'] > maxBytes) {
     throw photoRefusal('photo_too_large');
   }
-  const form = await readParts(request, sides.length).catch(refuseForm);
+  const form = await Promise.race([
+    readParts(request, sides.length).catch(refuseForm),
+    refuseAfter(request.raw, maxBytes),
+  ]);
   const missing = sides.filter(side => !Buffer.isBuffer(form[side]));
   if (missing.length > 0) {
     throw new Refusal(
@@ -68,13 +89,10 @@ export function uploadHashOf({ vault }, { photos, fields }) {
   return vault.fingerprint('upload', JSON.stringify([digests, fields]));
 }
 
-/** A refusal names the photo at fault in `side`, so that only that one is taken again. */
 export async function reencodePhotos({ imageReader }, photos) {
   const clean = {};
   for (const [side, bytes] of Object.entries(photos)) {
-    clean[side] = await imageReader.reencode(bytes).catch(error => {
-      throw Object.assign(error, { extra: { side } });
-    });
+    clean[side] = await imageReader.reencode(bytes).catch(blame(side));
   }
   return clean;
 }

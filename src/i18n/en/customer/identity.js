@@ -76,6 +76,7 @@ export default {
   id: {
     title: 'ID verification',
     step: 'Verify your ID · {{step}} of {{total}}',
+    later: 'Browse first, verify later',
     privacy:
       'Your photos are stored encrypted, and not kept on this phone. Our reviewers see them, and your driver sees the front.',
     none: {
@@ -127,7 +128,7 @@ export default {
     add: 'Add a card',
     renew: 'Renew card',
     retry: 'Retry',
-    through: 'Expiry date {{date}}',
+    through: 'Expiry: {{date}}',
     allotment: 'See your allotment',
     ownAllotment: 'Your own allotment',
     states: {
@@ -200,6 +201,10 @@ export default {
     expired: {
       title: 'Your ID has expired',
       message: 'Send your new one to reserve again.',
+    },
+    card_missing: {
+      title: 'Add your medical card',
+      message: 'Adult-use limits and taxes apply until it is approved.',
     },
     card_expiring: {
       title: 'Your card expires soon',

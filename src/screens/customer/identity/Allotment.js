@@ -22,7 +22,7 @@ const newestFirst = (a, b) => b.date.localeCompare(a.date);
 
 const medicalList = ({ entries }) => ({
   data: [...entries].sort(newestFirst),
-  renderItem: ({ item }) => <PurchaseRow entry={item} />,
+  renderItem: ({ item }) => <PurchaseRow isDated entry={item} />,
 });
 
 const adultUseList = days => ({

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
@@ -8,6 +9,7 @@ import { radius, space, usePalette } from '../../../theme';
 const SIZE = 200;
 const STROKE = 18;
 const RADIUS = (SIZE - STROKE) / 2;
+const TEXT_MARGIN = 2 * STROKE + 32;
 const AROUND = 2 * Math.PI * RADIUS;
 const COLORS = { usedG: 'primary', reservedG: 'star', remainingG: 'border' };
 
@@ -38,12 +40,15 @@ const AllotmentRing = ({ figures, caption }) => {
   const palette = usePalette();
   const { limitG, usedG, reservedG, remainingG } = figures;
   const whole = Math.max(limitG, usedG + reservedG);
+  // The ring widens around a long figure or large text.
+  const [textWidth, setTextWidth] = useState(0);
+  const width = Math.max(SIZE, textWidth + TEXT_MARGIN);
 
   return (
     <Card>
-      <View style={styles.ring}>
+      <View style={[styles.ring, { width }]}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Svg width={SIZE} height={SIZE}>
+          <Svg width="100%" height="100%" viewBox={`0 0 ${SIZE} ${SIZE}`}>
             <Arc share={1} color={palette[COLORS.remainingG]} />
             <Arc
               share={reservedG && (usedG + reservedG) / whole}
@@ -52,12 +57,19 @@ const AllotmentRing = ({ figures, caption }) => {
             <Arc share={usedG / whole} color={palette[COLORS.usedG]} />
           </Svg>
         </View>
-        <Text variant="display" center maxFontSizeMultiplier={1.1}>
-          {formatGrams(remainingG)}
-        </Text>
-        <Text variant="label" color="muted" center maxFontSizeMultiplier={1.4}>
-          {t('identity.allotment.leftOf', { limit: formatGrams(limitG) })}
-        </Text>
+        <View onLayout={event => setTextWidth(event.nativeEvent.layout.width)}>
+          <Text variant="display" center maxFontSizeMultiplier={1.4}>
+            {formatGrams(remainingG)}
+          </Text>
+          <Text
+            variant="label"
+            color="muted"
+            center
+            maxFontSizeMultiplier={1.4}
+          >
+            {t('identity.allotment.leftOf', { limit: formatGrams(limitG) })}
+          </Text>
+        </View>
       </View>
       <Text variant="caption" color="muted" center>
         {caption}
@@ -83,8 +95,9 @@ export default AllotmentRing;
 
 const styles = StyleSheet.create({
   ring: {
-    width: SIZE,
-    height: SIZE,
+    maxWidth: '100%',
+    aspectRatio: 1,
+    alignItems: 'center',
     alignSelf: 'center',
     justifyContent: 'center',
     marginTop: space.xs,

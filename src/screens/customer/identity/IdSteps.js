@@ -16,6 +16,7 @@ import IdSummary from './IdSummary';
 import SendButton from './SendButton';
 import ShotGuide from './ShotGuide';
 import UploadFailure from './UploadFailure';
+import { useBrowseStores } from './useBrowseStores';
 import { useLeaving } from './useLeaving';
 
 const SIDES = ['front', 'back', 'selfie'];
@@ -27,6 +28,7 @@ const IdSteps = ({ onSent, onCancel }) => {
   const { legalName, dob } = useUser();
   const camera = useCamera();
   const upload = useSendId();
+  const browse = useBrowseStores();
   const [index, setIndex] = useState(0);
   const [photos, setPhotos] = useState({});
   const [details, setDetails] = useState({ legalName, dob });
@@ -103,6 +105,9 @@ const IdSteps = ({ onSent, onCancel }) => {
         </>
       ) : (
         <ShotGuide side={step} photo={photos[step]} />
+      )}
+      {!onCancel && !photos.front && (
+        <Button small kind="quiet" {...browse} label={t('identity.id.later')} />
       )}
     </Screen>
   );

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { documentStanding } from '../../../../rules/documentStanding.js';
 import {
   Button,
   Card,
   Header,
-  ListRow,
   QueryState,
   Screen,
   Text,
 } from '../../../components';
 import { useUser } from '../../../hooks/account';
+import { useHealth } from '../../../hooks/connection';
 import { useCards } from '../../../hooks/documents';
 import CardForm from './CardForm';
 import HeldCard from './HeldCard';
@@ -34,6 +35,7 @@ const NoCard = () => {
 const MedicalCard = ({ navigation }) => {
   const { t } = useTranslation();
   const { customerType } = useUser();
+  const today = useHealth().data?.today;
   const cards = useCards();
   const browse = useBrowseStores();
   const [wantsForm, setWantsForm] = useState(null);
@@ -54,10 +56,25 @@ const MedicalCard = ({ navigation }) => {
     label: t(`identity.card.${next}`),
     onPress: () => setWantsForm(true),
   };
+  const openAllotment = {
+    label: t('identity.card.allotment'),
+    onPress: () => navigation.navigate('Allotment'),
+  };
+  const isSettled =
+    approved &&
+    !pending &&
+    !refused &&
+    documentStanding(approved.expiresOn, today) === 'valid';
+  const [main, other] = isSettled
+    ? [openAllotment, openForm]
+    : [
+        pending ? browse : openForm,
+        approved && !approved.expired && openAllotment,
+      ];
   return (
     <Screen
       header={<Header title={t('identity.card.title')} />}
-      footer={cards.data && <Button {...(pending ? browse : openForm)} />}
+      footer={cards.data && <Button {...main} />}
       onRefresh={cards.refetch}
     >
       <QueryState query={cards} rows={2}>
@@ -69,13 +86,7 @@ const MedicalCard = ({ navigation }) => {
             isRenewal={Boolean(approved && !approved.expired)}
           />
         ))}
-        {approved && (
-          <ListRow
-            icon="scale-balance"
-            title={t('identity.card.allotment')}
-            onPress={() => navigation.navigate('Allotment')}
-          />
-        )}
+        {other && <Button kind="secondary" {...other} />}
       </QueryState>
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../../rules/calendar.js';
 import { formatGrams } from '../../../../rules/money.js';
-import { confirm, IconButton, ListRow, toast } from '../../../components';
+import { confirm, IconButton, ListRow, Text, toast } from '../../../components';
 import { useRemovePurchase } from '../../../hooks/allotment';
 import { errorText } from '../../../i18n/errorText';
 
@@ -13,7 +13,7 @@ const ICONS = {
 };
 
 /** One thing that counts. An order opens, and a noted purchase can be removed. */
-const PurchaseRow = ({ entry, style }) => {
+const PurchaseRow = ({ entry, isDated, style }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const remove = useRemovePurchase();
@@ -56,10 +56,16 @@ const PurchaseRow = ({ entry, style }) => {
       title={t(`identity.allotment.${isReserved ? 'reserved' : 'used'}`, {
         grams,
       })}
-      subtitle={[place, entry.code, date].filter(Boolean).join(' · ')}
+      subtitle={[place, entry.code].filter(Boolean).join(' · ')}
       style={style}
       {...actions[source]}
-    />
+    >
+      {isDated && (
+        <Text variant="caption" color="muted">
+          {date}
+        </Text>
+      )}
+    </ListRow>
   );
 };
 

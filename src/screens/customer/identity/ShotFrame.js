@@ -3,7 +3,7 @@ import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { palettes, radius, usePalette } from '../../../theme';
 
 // A card is pale plastic in any color scheme.
-const { surface, tint, primary, border } = palettes.customer.light;
+const { surface, tint, primary, border, star } = palettes.customer.light;
 const BARS = [5, 2, 2, 6, 2, 4, 2, 2, 7, 3, 2, 5, 2, 2, 4, 6, 2, 3, 2, 5, 2, 4];
 const CORNERS =
   'M40 52V36a14 14 0 0 1 14-14h16M250 22h16a14 14 0 0 1 14 14v16M280 148v16a14 14 0 0 1-14 14h-16M70 178H54a14 14 0 0 1-14-14v-16';
@@ -61,6 +61,10 @@ const Selfie = () => (
   <G>
     <Path d="M96 200c0-40 28-56 64-56s64 16 64 56z" fill={tint} />
     <Ellipse cx={160} cy={88} rx={38} ry={47} fill={surface} />
+    <Path
+      d="M120 86c-6-34 14-50 40-50s46 16 40 50c-5-8-9-16-11-25-16 8-40 9-58 3-2 8-6 15-11 22z"
+      fill={star}
+    />
     <Circle cx={146} cy={84} r={3.5} fill={primary} />
     <Circle cx={174} cy={84} r={3.5} fill={primary} />
     <Path

@@ -16,6 +16,7 @@ const BANNERS = {
   rejected: { ...ID, tone: 'error' },
   expiring: { ...ID, tone: 'warning' },
   expired: { ...ID, tone: 'error' },
+  card_missing: { ...CARD, tone: 'info' },
   card_expiring: { ...CARD, tone: 'warning' },
   card_expired: { ...CARD, tone: 'warning' },
 };
@@ -33,6 +34,9 @@ function useMostUrgent() {
   }
   if (standing !== 'valid') {
     return { name: standing, date: user.idExpiresOn };
+  }
+  if (user.customerType === 'medical' && cards?.isEmpty) {
+    return { name: 'card_missing' };
   }
   const date = cards?.pending ? null : cards?.approved?.expiresOn;
   return { name: `card_${documentStanding(date, today)}`, date };
