@@ -42,6 +42,7 @@ export function offersFor(viewed, listings) {
     product => sizeGap(product, viewed),
     product => product.stock === 0,
     product => product.id !== viewed.id,
+    product => product.medicalOnly && !viewed.medicalOnly,
     product => product.form !== viewed.form,
     product => product.priceCents,
   );

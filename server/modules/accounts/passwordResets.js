@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '../../platform/clock.js';
 import { transact } from '../../platform/database.js';
 import { spendAttempt } from '../../platform/rateLimit.js';
 import { Refusal } from '../../platform/refusal.js';
-import { hashPassword } from './passwords.js';
+import { forgiveGuesses, hashPassword } from './passwords.js';
 import { findUserByEmail, updateUser } from './users.js';
 
 export const CODE_MINUTES = 30;
@@ -78,6 +78,7 @@ export async function resetPassword(context, { email, code, password }, ip) {
     await updateUser(trx, user.id, { passwordHash });
     await context.sessions.end(trx, { ownerId: user.id });
   });
+  await forgiveGuesses(context, email, ip);
 }
 
 export const forgetResetCode = (trx, userId) =>

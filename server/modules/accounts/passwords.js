@@ -1,6 +1,10 @@
 import { hash, verify } from '@node-rs/argon2';
 import { MINUTE } from '../../platform/clock.js';
-import { refundAttempt, spendAttempt } from '../../platform/rateLimit.js';
+import {
+  clearAttempts,
+  refundAttempt,
+  spendAttempt,
+} from '../../platform/rateLimit.js';
 
 const WINDOW_MS = 15 * MINUTE;
 // Only wrong guesses count, and one address gets many, because a mobile network shares it.
@@ -37,4 +41,10 @@ export async function guessPassword(context, { user, email, password, ip }) {
     }
   }
   return isRight;
+}
+
+/** Whoever has just set a new password must be able to sign in with it. */
+export async function forgiveGuesses(context, email, ip) {
+  await clearAttempts(context, PER_ACCOUNT_AND_ADDRESS, `${email} ${ip}`);
+  await clearAttempts(context, PER_ACCOUNT, email);
 }

@@ -113,7 +113,7 @@ export const notePurchase = (context, userId, { date, flowerEquivG, note }) =>
       );
     }
     if (date > today || date < earliestCountedDate(today, context.profile)) {
-      const message = `Choose a day within the last ${context.profile.limits.medicalWindowDays}.`;
+      const message = `Choose a day within the last ${context.profile.limits.medicalWindowDays} days.`;
       throw new Refusal(422, 'invalid', message, { fields: { date: message } });
     }
     if ((await usageEntries(trx, context, userId)).length >= MAX_NOTED) {

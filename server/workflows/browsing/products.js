@@ -29,12 +29,12 @@ export async function readProduct({ db, clock, profile }, id) {
   return presentProduct(row, store, profile);
 }
 
-const isOnMenu = (product, menuType) =>
-  menuType === 'recreational'
-    ? !product.medicalOnly
-    : menuType === 'both'
-      ? product.menuType === 'both'
-      : product.menuType !== 'recreational';
+// Everything at a medical store is medical only, however the store files it.
+const IS_ON_MENU = {
+  recreational: product => !product.medicalOnly,
+  medical: product => product.medicalOnly || product.menuType === 'both',
+  both: product => !product.medicalOnly && product.menuType === 'both',
+};
 
 export async function searchProducts({ catalog, clock }, query) {
   const {
@@ -55,7 +55,7 @@ export async function searchProducts({ catalog, clock }, query) {
     accepts: product =>
       (!category || product.category === category) &&
       (!strainType || product.strainType === strainType) &&
-      (!menuType || isOnMenu(product, menuType)) &&
+      (!menuType || IS_ON_MENU[menuType](product)) &&
       product.priceCents >= minPriceCents &&
       product.priceCents <= maxPriceCents &&
       isLicensedOn(storeOf(product), today),

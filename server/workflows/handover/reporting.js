@@ -6,7 +6,7 @@ import {
   updateOrder,
 } from '../../modules/reservations/index.js';
 import { found, Refusal } from '../../platform/refusal.js';
-import { retakeGoods } from '../orders/goods.js';
+import { releaseGoods, retakeGoods } from '../orders/goods.js';
 import { moveOrder, withOrder } from '../orders/moving.js';
 import { examineSale } from './deciding.js';
 
@@ -19,6 +19,15 @@ export const CONFLICTS = [
 
 const enRouteAt = order =>
   order.timeline.find(entry => entry.status === 'en_route')?.at;
+
+/** A phone's clock cannot put a report in the future, or before its driver's last step. */
+function timeOf({ happenedAt }, order, driver, now) {
+  const arrival = order.timeline.find(
+    entry => entry.status === 'arrived' && entry.actorId === driver.id,
+  );
+  const earliest = arrival?.at ?? enRouteAt(order) ?? order.createdAt;
+  return Math.min(now, Math.max(Date.parse(happenedAt), earliest));
+}
 
 function conflictOf(order, driver, customer, at) {
   if (order.driverId !== driver.id) {
@@ -54,6 +63,13 @@ async function arrive({ trx, context, order, customer, actor }, at) {
   });
 }
 
+/** A refusal can be heard of after its goods were marked as back in the store. */
+async function keepReturn({ trx, context }, order) {
+  if (order.timeline.some(entry => entry.event === 'returned')) {
+    await updateOrder(trx, order, await releaseGoods(trx, context, order));
+  }
+}
+
 async function salePasses(step, report, at) {
   const { failures, missing } = step.customer
     ? await examineSale(step, report, at)
@@ -79,7 +95,7 @@ async function apply(step, report, at) {
       ...changes,
     });
   if (report.status === 'refused') {
-    await move({ status: 'refused' });
+    await keepReturn(step, await move({ status: 'refused' }));
   } else if (passed) {
     await move({ status: 'completed', sale: report });
   } else if (failures?.length > 0) {
@@ -107,14 +123,7 @@ export const reportFromDoor = (context, actor, id, report) =>
       return Boolean(earlier.conflict);
     }
     const now = context.clock.now();
-    // A phone's clock cannot put an arrival before the departure or in the future.
-    const at = Math.min(
-      now,
-      Math.max(
-        Date.parse(report.happenedAt),
-        enRouteAt(order) ?? order.createdAt,
-      ),
-    );
+    const at = timeOf(report, order, actor, now);
     const { conflict, passed } = await apply(
       { trx, context, order, customer, actor },
       report,

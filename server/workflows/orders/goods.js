@@ -5,7 +5,6 @@ import {
   placeHolds,
   releaseHolds,
 } from '../../modules/menus/holds.js';
-import { recordPurchases } from '../../modules/reservations/index.js';
 import { afterCommit } from '../../platform/database.js';
 
 /** Locks a store for a change to its stock or slots, and gives its row. */
@@ -49,8 +48,5 @@ export async function sellGoods(
   await retakeGoods(trx, context, order);
   // A store cannot have rung up a sale before we heard of it, so the hold counts from now.
   await markHoldsSold(trx, order.id, context.clock.now());
-  if (order.userId) {
-    await recordPurchases(trx, order, soldAt);
-  }
   return { goods: 'sold', soldAt, collectedCents, payMethod };
 }

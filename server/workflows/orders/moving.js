@@ -3,6 +3,7 @@ import { canEverMove, canMove, isOpen } from '../../../rules/statusMoves.js';
 import { lockUser } from '../../modules/accounts/index.js';
 import {
   findOrder,
+  recordPurchases,
   shiftSlot,
   STILL_OPEN,
   updateOrder,
@@ -88,6 +89,9 @@ export async function moveOrder(trx, context, order, customer, move) {
       : Math.min(order.closedRevision, customer?.revision ?? 0),
     timeline: withEvent(order, actor, at, { status }),
   });
+  if (status === 'completed') {
+    await recordPurchases(trx, moved, at);
+  }
   await announceStatus(trx, context, moved, customer);
   return moved;
 }

@@ -72,6 +72,17 @@ async function storeWithEverything(context, order, address, cards) {
   return store ? { id: store.id, name: store.name } : null;
 }
 
+/** The slots before an ID or a card runs out, or all of them when there are none. */
+function preferCovered({ clock }, { customer, cards, store }, slots) {
+  const programOn = date => standingOn(cards, date, store).program;
+  const covered = slots.filter(
+    ({ date }) =>
+      date <= customer.idExpiresOn &&
+      programOn(date) === programOn(clock.today()),
+  );
+  return covered.length > 0 ? covered : slots;
+}
+
 /** The next slot at the customer's usual hour with room under the limit, or else the best there is. */
 async function usualSlot(context, facts) {
   const { db, clock } = context;
@@ -80,7 +91,11 @@ async function usualSlot(context, facts) {
       clock.hourOf,
     ),
   );
-  const free = await freeSlots(db, context, facts.store);
+  const free = preferCovered(
+    context,
+    facts,
+    await freeSlots(db, context, facts.store),
+  );
   const usual = free.filter(slot => clock.hourOf(slot.start) === hour);
   return (
     firstSlotWithRoom(facts, usual) ??
