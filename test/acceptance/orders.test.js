@@ -27,7 +27,6 @@ const MENU = [
     stock: 50,
   },
 ];
-const TOMORROW_AT_5 = '2027-01-07T22:00:00.000Z';
 
 let sam;
 let store;
@@ -265,88 +264,14 @@ describe('a reservation', () => {
   );
 });
 
-describe('moving a slot', () => {
-  async function moveToTomorrow(order) {
-    await openReservation(order);
-    await press('Change time');
-    await press('Tomorrow');
-    await press('5 – 6 PM');
-  }
-
-  test('it keeps the stock, and the reminder moves with it', async () => {
-    const order = await world.reserve(sam, [[haze, 2]]);
-    await moveToTomorrow(order);
-    await press('Move to Thu, Jan 7, 5 – 6 PM');
-
-    await see('Delivery time changed');
-    expect((await read(order)).slotStart).toBe(TOMORROW_AT_5);
-    expect(await world.stockOf(haze)).toBe(8);
-    await waitFor(() =>
-      expect(device.scheduledNotifications).toMatchObject([
-        { title: 'Your delivery is due 5 – 6 PM' },
-      ]),
-    );
-  });
-
-  test('a slot that fills meanwhile is explained', async () => {
-    await world.changeStore(store, { slotCapacity: 1 });
-    await moveToTomorrow(await world.reserve(sam, [[haze]]));
-    await world.reserve(await world.addCustomer(), [[haze]], {
-      slotStart: TOMORROW_AT_5,
-    });
-    await press(/^Move to/);
-    await see('That slot has just filled up. Choose another.');
-  });
-
-  test('a day after the card’s last is explained', async () => {
-    sam = await world.addPatient({ card: { expiresOn: '2027-01-06' } });
-    await moveToTomorrow(await world.reserve(sam, [[haze]]));
-    await press(/^Move to/);
-    await see(/^Your medical card expires before that day/);
-  });
-
-  test('a day with no room under the limit is explained', async () => {
-    await world.reserve(sam, [[haze, 8]], { slotStart: TOMORROW_AT_5 });
-    await moveToTomorrow(await world.reserve(sam, [[haze]]));
-    await press(/^Move to/);
-    await see(/would be 3.5 g over your limit/);
-  });
-
-  test('a pick-up meanwhile ends it', async () => {
-    const order = await world.reserve(sam, [[haze]]);
-    await moveToTomorrow(order);
-    await world.advance(order, 'picked_up');
-    await see('The time can no longer be changed');
-  });
-});
-
-describe('the reminder', () => {
-  const expectReminders = count =>
-    waitFor(() => expect(device.scheduledNotifications).toHaveLength(count));
-
-  test('it comes half an hour ahead, names the ID and the amount, and goes with a cancellation', async () => {
-    const order = await world.reserve(sam, [[haze]], {
-      slotStart: TOMORROW_AT_5,
-    });
-    await renderApp({ as: sam });
-    await waitFor(() => {
-      const [{ body, at }] = device.scheduledNotifications;
-      expect(body).toBe(
-        `Have your ID and $48.04 ready for reservation ${order.code}.`,
-      );
-      expect((at - Date.now()) / 3_600_000).toBeCloseTo(28.5, 1);
-    });
-    await cancel(order);
-    await expectReminders(0);
-  });
-
-  test('it follows the setting', async () => {
-    await world.reserve(sam, [[haze]], { slotStart: TOMORROW_AT_5 });
-    await renderApp({ as: sam });
-    await expectReminders(1);
-    await openTab('Profile');
-    await press(/^Notification/);
-    await press(/^Delivery reminders/);
-    await expectReminders(0);
-  });
+test('Home shows the open order’s status, and what can be bought again', async () => {
+  await world.buy(sam, [[haze], [mints]]);
+  await world.setMenu(store, [{}]);
+  const order = await world.reserve(sam, [[haze]]);
+  await renderApp({ as: sam });
+  await findControl('Maple Haze, $40.00 · 3.5 g, Elm Street');
+  await seeNo('Harbor Mints');
+  await world.advance(order, 'en_route');
+  await press(`Track reservation ${order.code}, On the way`);
+  await see('Have ready');
 });

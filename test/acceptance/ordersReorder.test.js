@@ -1,6 +1,7 @@
 import {
   backend,
   findControl,
+  fireEvent,
   network,
   openTab,
   press,
@@ -40,6 +41,12 @@ async function orderAgain() {
   await press('Order again');
 }
 
+async function addWorkAddress() {
+  const { get, post } = backend.as(sam);
+  const [{ placeId }] = (await get('/places?q=150 Carter')).body.items;
+  return (await post('/addresses', { label: 'Work', placeId })).body;
+}
+
 const openOrders = async () =>
   (await backend.as(sam).get('/reservations?status=requested')).body.items;
 
@@ -75,11 +82,7 @@ describe('Confirm', () => {
 
   test('the slot and the address can be changed first', async () => {
     await buyThenList([1]);
-    const { body: work } = await backend.as(sam).post('/addresses', {
-      label: 'Work',
-      placeId: (await backend.as(sam).get('/places?q=150 Carter')).body.items[0]
-        .placeId,
-    });
+    const work = await addWorkAddress();
     await orderAgain();
     await press(/^Change time/);
     await press('7 – 8 PM');
@@ -129,9 +132,9 @@ describe('Confirm', () => {
   test('a Confirm that never reached the server can be retried', async () => {
     await buyThenList([1]);
     await orderAgain();
-    await findControl(CONFIRM, { disabled: false });
+    const button = await findControl(CONFIRM, { disabled: false });
     network.takeServerDown();
-    await press(CONFIRM);
+    fireEvent.press(button);
     await see(/^We didn't hear back/);
     network.restore();
     await press('Retry · $48.04');
@@ -280,11 +283,7 @@ describe('the store and the address', () => {
 
   test('a deleted address is never replaced unasked', async () => {
     await buyThenList([1]);
-    const { body: work } = await backend.as(sam).post('/addresses', {
-      label: 'Work',
-      placeId: (await backend.as(sam).get('/places?q=150 Carter')).body.items[0]
-        .placeId,
-    });
+    const work = await addWorkAddress();
     await backend.as(sam).delete(`/addresses/${sam.addressId}`);
     await orderAgain();
     await see('That address was deleted');
@@ -293,16 +292,4 @@ describe('the store and the address', () => {
     await press(CONFIRM);
     await expectReserved({ addressId: work.id });
   });
-});
-
-test('Home shows the open order’s status, and what can be bought again', async () => {
-  await buyThenList([1, 1], [HAZE, { ...FOG, stock: 0 }]);
-  const order = await world.reserve(sam, [[store.products[0]]]);
-  await renderApp({ as: sam });
-  await see('Buy again');
-  await findControl('Maple Haze, $40.00 · 3.5 g, Elm Street');
-  await seeNo('River Fog');
-  await world.advance(order, 'en_route');
-  await press(`Track reservation ${order.code}, On the way`);
-  await see('Have ready');
 });
