@@ -12,12 +12,14 @@
 // open() also takes `size: SMALL_PHONE` and Playwright's context options, such as
 // `colorScheme` or `timezoneId`. Cut a phone off with page.context().setOffline(true).
 // `cart: [[product, qty], ...]` starts with those added.
-// A test fails on a console error, an uncaught error or a request to another origin.
+// A test fails on a console error, an uncaught error, a request to another origin,
+// or a secret that is readable in the server's log or database.
 import { expect } from 'expect';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { PHONE } from './browserChecks.js';
+import { watchForLeaks } from './leaks.js';
 import { savedCart } from './savedCart.js';
 import { startServer } from './server.js';
 
@@ -92,12 +94,19 @@ function watchForProblems(context, origin, problems) {
 }
 
 export async function startBrowser(t, serverOptions) {
-  const server = await startServer(null, serverOptions);
+  const leaks = watchForLeaks();
+  const server = await startServer(null, {
+    ...serverOptions,
+    extend(app) {
+      leaks.extend(app);
+      serverOptions?.extend?.(app);
+    },
+  });
   const problems = [];
   let browser;
   t.after(async () => {
     await browser?.close();
-    await server.close();
+    problems.push(...(await leaks.find(server).finally(server.close)));
     expect(problems).toEqual([]);
   });
   browser = await launchChromium();

@@ -7,9 +7,7 @@ const TEXT_LIMITS = { fields: 10, fieldSize: 1024 };
 const TEXT_BYTES = 64 * 1024;
 
 /** A refusal names the photo at fault in `side`, so that only that one is taken again. */
-const blame = side => error => {
-  throw Object.assign(error, { extra: { side } });
-};
+const blame = (side, refusal) => Object.assign(refusal, { extra: { ...refusal.extra, side } });
 
 async function readParts(request, files) {
   const parts = [];
@@ -17,9 +15,7 @@ async function readParts(request, files) {
   for await (const part of request.parts({ limits })) {
     parts.push([
       part.fieldname,
-      part.file
-        ? await part.toBuffer().catch(blame(part.fieldname))
-        : part.value,
+      part.file ? await part.toBuffer() : part.value,
     ]);
   }
   return Object.fromEntries(parts);
@@ -27,7 +23,7 @@ async function readParts(request, files) {
 
 function refuseForm(error) {
   throw error.code === 'FST_REQ_FILE_TOO_LARGE'
-    ? Object.assign(photoRefusal('photo_too_large'), { extra: error.extra })
+    ? blame(error.part.fieldname, photoRefusal('photo_too_large'))
     : new Refusal(
         422,
         'invalid',
@@ -92,7 +88,9 @@ export function uploadHashOf({ vault }, { photos, fields }) {
 export async function reencodePhotos({ imageReader }, photos) {
   const clean = {};
   for (const [side, bytes] of Object.entries(photos)) {
-    clean[side] = await imageReader.reencode(bytes).catch(blame(side));
+    clean[side] = await imageReader.reencode(bytes).catch(error => {
+      throw blame(side, error);
+    });
   }
   return clean;
 }

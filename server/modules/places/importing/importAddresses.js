@@ -1,5 +1,6 @@
 import { CellError, parseDegrees, parseZip } from '../../../platform/cells.js';
 import { ImportReport } from '../../../platform/importReport.js';
+import { FileError } from '../../../platform/tables.js';
 import { toPlace, townKey } from '../addressText.js';
 import { addBundledPlaces, savePlaces } from '../places.js';
 import { zipsOf } from '../zipAreas.js';
@@ -85,7 +86,7 @@ export async function importAddresses(context, source, { onProgress } = {}) {
   const sorted = new SortedPlaces();
   try {
     if ((await gather(context, source, sorted, report)) === 0) {
-      throw new Error(report.noUsableRowMessage());
+      throw new FileError(report.noUsableRowMessage());
     }
     await addBundledPlaces(context);
     for (const batch of sorted.batches(BATCH_SIZE)) {
