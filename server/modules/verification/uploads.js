@@ -7,7 +7,8 @@ const TEXT_LIMITS = { fields: 10, fieldSize: 1024 };
 const TEXT_BYTES = 64 * 1024;
 
 /** A refusal names the photo at fault in `side`, so that only that one is taken again. */
-const blame = (side, refusal) => Object.assign(refusal, { extra: { ...refusal.extra, side } });
+const blame = (side, refusal) =>
+  Object.assign(refusal, { extra: { ...refusal.extra, side } });
 
 async function readParts(request, files) {
   const parts = [];
