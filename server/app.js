@@ -32,6 +32,8 @@ export async function buildApp(context, extend = () => {}) {
     exposeHeadRoutes: false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: 120_000,
+    // While draining, a request on a connection that is still open is answered like any other.
+    return503OnClosing: false,
     trustProxy: context.settings.trustProxy,
     frameworkErrors: sendError,
   });

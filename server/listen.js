@@ -1,9 +1,30 @@
 import { once } from 'node:events';
 import { buildApp } from './app.js';
+import { isVaultCurrent } from './platform/encryptionKey.js';
 import { startJobs } from './platform/jobRunner.js';
+import { repeat } from './platform/repeat.js';
 import { watchDatabase } from './workflows/live/watching.js';
 
 const DRAIN_MS = 20_000;
+const KEY_CHECK_MS = 1000;
+
+// On PostgreSQL nothing keeps forget-encrypted-data away from a running server, and what
+// that server went on sealing with the old key could never be opened.
+function watchKey(context) {
+  const key = { hasChanged: false };
+  key.changed = new Promise(resolve => {
+    key.stopWatching = repeat(
+      async () => {
+        key.hasChanged = !(await isVaultCurrent(context));
+        if (key.hasChanged) {
+          resolve();
+        }
+      },
+      { pauseMs: KEY_CHECK_MS, log: context.log, name: 'checking the key' },
+    );
+  });
+  return key;
+}
 
 /** Serves until SIGTERM or SIGINT, then finishes the requests and jobs under way. */
 export async function serveUntilStopped(context, jobs, onListening) {
@@ -16,15 +37,21 @@ export async function serveUntilStopped(context, jobs, onListening) {
   const app = await buildApp(context);
   const url = await app.listen({ host, port, backlog: 4096 });
   const stopJobs = startJobs(context, jobs);
+  const key = watchKey(context);
   onListening?.(url);
 
-  await stopSignal;
+  await Promise.race([stopSignal, key.changed]);
   context.log.info('draining');
   // Keep-alive connections go idle as their answers leave, and would otherwise hold the close open.
   const closeIdle = setInterval(() => app.server.closeIdleConnections(), 100);
   const giveUp = setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
-  await Promise.all([app.close(), stopJobs()]);
+  await Promise.all([app.close(), stopJobs(), key.stopWatching()]);
   clearInterval(closeIdle);
   clearTimeout(giveUp);
   await stopWatching();
+  if (key.hasChanged) {
+    throw new Error(
+      'The database now has another encryption key. Start again with that one.',
+    );
+  }
 }

@@ -58,3 +58,7 @@ export const openVault = (db, settings) =>
       ? createVault(readKey(settings))
       : adoptKey(trx, settings);
   });
+
+/** False once forget-encrypted-data has bound the database to another key. */
+export const isVaultCurrent = async ({ db, vault }) =>
+  (await readMeta(db, 'keyCheck')) === checkValueOf(vault);
