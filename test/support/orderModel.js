@@ -1,0 +1,108 @@
+// What the server should answer, worked out from a plain list of orders. It shares no code with the rules.
+import { HOUR, MINUTE } from '../../server/platform/clock.js';
+import { sumOf } from './books.js';
+
+export const NEXT_STATUS = {
+  requested: 'confirmed',
+  confirmed: 'picked_up',
+  picked_up: 'en_route',
+  en_route: 'arrived',
+  arrived: 'completed',
+};
+
+// New York in winter.
+const dayOf = ms => Math.floor((ms - 5 * HOUR) / (24 * HOUR));
+const isOpen = order => order.status in NEXT_STATUS;
+const expiryOf = order => order.slot + 3 * HOUR;
+
+/** A patient's orders are taken to fall within one window. */
+export function createOrderModel(clock, { slotCapacity, onHand }) {
+  const orders = [];
+
+  function stockOf({ id }) {
+    const held = orders
+      .filter(order => order.goods !== 'released' && !order.isInStoreCount)
+      .flatMap(order => order.items)
+      .filter(item => item.productId === id);
+    return Math.max(0, onHand.get(id) - sumOf(held, 'qty'));
+  }
+
+  /** The answer to booking `wanted`, or to moving the order `own` there. */
+  function refusalOf({ customer, storeId, slot, grams, items }, own) {
+    const others = orders.filter(order => order !== own);
+    const theirs = others.filter(order => order.customer === customer);
+    const counted = theirs.filter(
+      order =>
+        order.goods !== 'released' &&
+        (customer.cardId || dayOf(order.slot) === dayOf(slot)),
+    );
+    const sharing = others.filter(
+      order =>
+        order.storeId === storeId &&
+        order.slot === slot &&
+        !['cancelled', 'expired'].includes(order.status),
+    );
+    const applies = {
+      '422 slot_unavailable': own && slot > own.createdAt + 168 * HOUR,
+      '422 over_limit':
+        sumOf(counted, 'grams') + grams > (customer.cardId ? 140 : 28),
+      '422 too_many_open': theirs.filter(isOpen).length >= 10,
+      '409 slot_full': sharing.length >= slotCapacity,
+      '409 out_of_stock':
+        !own && items.some(item => item.qty > stockOf({ id: item.productId })),
+    };
+    return Object.keys(applies).find(outcome => applies[outcome]);
+  }
+
+  const sell = order =>
+    Object.assign(order, { goods: 'sold', soldAt: clock.now() });
+
+  function setStatus(order, status) {
+    order.status = status;
+    if (status === 'completed') {
+      sell(order);
+    } else if (status === 'picked_up') {
+      order.goods = 'out';
+    } else if (status === 'en_route') {
+      order.setOutAt = clock.now();
+    } else if (!isOpen(order) && order.goods === 'held') {
+      order.goods = 'released';
+    }
+  }
+
+  return {
+    orders,
+    isOpen,
+    stockOf,
+    refusalOf,
+    setStatus,
+
+    recordSale: order =>
+      isOpen(order) ? setStatus(order, 'completed') : sell(order),
+
+    canTakeReport: (order, at) =>
+      ['en_route', 'arrived'].includes(order.status) ||
+      (order.status === 'expired' &&
+        Boolean(order.setOutAt) &&
+        order.goods !== 'sold' &&
+        at < expiryOf(order)),
+
+    expire() {
+      orders
+        .filter(
+          order =>
+            isOpen(order) &&
+            order.status !== 'arrived' &&
+            expiryOf(order) <= clock.now(),
+        )
+        .forEach(order => setStatus(order, 'expired'));
+    },
+
+    feed(store, counts) {
+      store.products.forEach(({ id }, at) => onHand.set(id, counts[at]));
+      for (const order of orders.filter(each => each.storeId === store.id)) {
+        order.isInStoreCount = order.soldAt <= clock.now() - 5 * MINUTE;
+      }
+    },
+  };
+}
