@@ -1,9 +1,4 @@
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isOpen } from '../../rules/statusMoves.js';
@@ -17,6 +12,7 @@ import {
 } from '../store/checkout';
 import { saveNow } from '../store/lifecycle';
 import { useOnline } from './connection';
+import { useRefreshAccountData } from './notifications';
 
 const SLOTS_INTERVAL_MS = 60_000;
 // After any other failure the reservation may or may not exist.
@@ -56,12 +52,6 @@ export function useQuote(request, revision) {
     isCurrent: isOnline && query.isSuccess && !query.isPlaceholderData,
   };
 }
-
-const refreshAfterConfirm = queryClient =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey }) =>
-      !['health', 'state', 'places', 'menu'].includes(queryKey[0]),
-  });
 
 async function reserveWithKey(request, key) {
   try {
@@ -104,7 +94,7 @@ const sendConfirm = (request, fromCart) => async (dispatch, getState) => {
  */
 export function useConfirm({ fromCart = false, onReserved, onFailed } = {}) {
   const dispatch = useDispatch();
-  const queryClient = useQueryClient();
+  const refresh = useRefreshAccountData();
   const { unanswered } = useSelector(selectCheckout);
   // Two taps can land before the button redraws as busy.
   const isSending = useRef(false);
@@ -113,13 +103,11 @@ export function useConfirm({ fromCart = false, onReserved, onFailed } = {}) {
     mutationFn: request => dispatch(sendConfirm(request, fromCart)),
     onSuccess({ reservation }) {
       dispatch(keyUsed(reservation));
-      refreshAfterConfirm(queryClient);
+      refresh();
       PushService.askPermission();
     },
     // The button stays busy until the screen has the figures that the server refused on.
-    onError: error =>
-      REFUSAL_STATUSES.includes(error.status) &&
-      refreshAfterConfirm(queryClient),
+    onError: error => REFUSAL_STATUSES.includes(error.status) && refresh(),
     onSettled() {
       isSending.current = false;
     },

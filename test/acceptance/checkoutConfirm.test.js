@@ -124,8 +124,9 @@ test('the answer to Confirm is lost and the app restarts: the same reservation, 
 
 test('a Confirm that never arrived is not sent again unasked', async () => {
   const made = await openSchedule();
+  const button = await findControl(CONFIRM);
   network.takeServerDown();
-  await press(CONFIRM);
+  fireEvent.press(button);
   await see("We didn't hear back");
   await restartApp(network.restore);
   await openTab('Cart');
