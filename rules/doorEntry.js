@@ -48,8 +48,10 @@ export const saleOfEntry = entry => ({
   reason: entry.reason.trim() || null,
 });
 
-/** Negative when the cash falls short, and null until both amounts are typed. */
+/** Negative when the cash falls short, and null for debit or until both amounts are typed. */
 export function changeDue(entry) {
   const [cash, due] = [entry.cash, entry.collected].map(parseTypedCents);
-  return cash === null || due === null ? null : cash - due;
+  return entry.payMethod !== 'cash' || cash === null || due === null
+    ? null
+    : cash - due;
 }

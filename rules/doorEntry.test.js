@@ -59,7 +59,9 @@ test('amounts are read as people type them, and nothing else is', () => {
 });
 
 test('$60 for $48.04 leaves $11.96 of change', () => {
-  expect(changeDue({ cash: '60', collected: '48.04' })).toBe(1196);
+  expect(changeDue({ payMethod: 'cash', cash: '60', collected: '48.04' })).toBe(
+    1196,
+  );
   expect(likelyCash(4804)).toEqual([4804, 5000, 6000, 10_000]);
 });
 

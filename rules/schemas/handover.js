@@ -33,7 +33,7 @@ export const paymentEntrySchema = z
     ({ payMethod, cash }) => payMethod !== 'cash' || !cash || isAmount(cash),
     { path: ['cash'], error: AMOUNT },
   )
-  .refine(entry => entry.payMethod !== 'cash' || !(changeDue(entry) < 0), {
+  .refine(entry => !(changeDue(entry) < 0), {
     path: ['cash'],
     error: 'That is less than the amount collected.',
   });

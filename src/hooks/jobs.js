@@ -43,7 +43,8 @@ export function useJobs(options) {
 export function useJob(id) {
   const jobs = useJobs();
   const job = jobs.data?.find(each => each.id === id);
-  const isKnown = job || (jobs.data && !jobs.isFetching);
+  const isKnown =
+    job || (jobs.data && (jobs.isFetchedAfterMount || !jobs.isFetching));
   return { ...jobs, data: isKnown ? (job ?? null) : undefined };
 }
 

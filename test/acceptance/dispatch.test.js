@@ -33,7 +33,7 @@ test('an order to an unlisted address is checked, accepted, assigned and reassig
   await press('Assign a driver');
   await press(/Dana Brooks/);
   await seeNo('Choose the driver');
-  await press(/Tap to reassign/);
+  await press('Reassign');
   await press(/Eli Ward/);
   await seeNo('Choose the driver');
   expect(await read(job)).toMatchObject({
@@ -55,13 +55,13 @@ test('flagged orders come first, and a decline carries its reason to the custome
   ).toEqual([short, early].map(({ order }) => `${order.code} · No driver yet`));
 
   await openJob(short.order);
-  await press('Decline order');
+  await press('Decline');
   await press('The store ran out of stock');
   await press('Decline and tell the customer');
   await see('This order was cancelled');
   expect((await read(short)).cancelReason).toBe('out_of_stock');
   await press('Back');
-  await see('1 order to see through');
+  await see('1 active order');
 });
 
 test('an order left at arrived is raised, and its outcome recorded', async () => {
@@ -102,7 +102,9 @@ test.each([
     await see('By then the order had closed.');
     await press(action);
     await press(answer);
+    await see('Report settled');
     await seeNo('Dana Brooks reported a sale');
+    await seeNo('Report settled');
     expect((await read(job)).goods).toBe(goods);
   },
 );

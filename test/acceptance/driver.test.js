@@ -57,6 +57,7 @@ test('a new job appears by itself, and goes from pick-up to a cash sale with cha
   await press('Complete sale');
 
   await see('Sale complete');
+  await see('$11.96');
   expect(await read(job)).toMatchObject({
     status: 'completed',
     collectedCents: 4804,

@@ -176,6 +176,18 @@ test('with no signal, an ID that was good yesterday has expired after midnight',
   await statusBecomes(job, 'refused');
 });
 
+test('an order that expired while its driver was at the door with no signal is put right', async () => {
+  const job = await addJob(backend.world, 'en_route');
+  await sellOffline(job);
+  await passTime(5 * 60);
+  await backend.runJobs();
+  expect((await read(job)).status).toBe('expired');
+  network.restore();
+  await statusBecomes(job, 'completed');
+  await seeNo(/waiting to be sent|Sent to a reviewer/);
+  expect(await backend.world.stockOf(job.store.products[0])).toBe(9);
+});
+
 test('an unsent sale outlives a 401 and another driver, and goes when its own driver is back', async () => {
   const job = await addJob(backend.world, 'en_route');
   await sellOffline(job);

@@ -28,7 +28,7 @@ test('a new order appears by itself, and is checked, accepted and assigned', asy
   });
   const job = await addJob(world, 'requested', { sam, lineCount: 2 });
   await addJob(world, 'picked_up', { store: job.store, dana: job.dana });
-  await see(page, '2 orders to see through');
+  await see(page, '2 active orders');
   await checkScreen(page, 'dispatch');
   await openOrder(page, job.order);
   await see(page, 'Timeline');

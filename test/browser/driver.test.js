@@ -18,6 +18,17 @@ import { barcodePhoto, idBack } from '../support/idImages.js';
 const openJob = (page, { code }) => press(page, new RegExp(code));
 const storedIn = page => page.evaluate(() => JSON.stringify(localStorage));
 
+// Headless Chromium has no tray to look at.
+function recordPushes() {
+  window.pushes = [];
+  window.Notification = class {
+    static permission = 'granted';
+    constructor(title) {
+      window.pushes.push(title);
+    }
+  };
+}
+
 // As on a keypad: the slashes come by themselves, and so does the next field.
 async function typeId(page, dobDigits) {
   await type(page, 'Name on the ID', 'Sam Rivera');
@@ -78,6 +89,7 @@ test('Acceptance check 9: an ID aged 20 is refused, and the customer gets a push
   const { server, open } = await startBrowser(t);
   const { dana, sam, order, path } = await addJob(server.world, 'arrived');
   const customer = await open({ as: sam });
+  await customer.evaluate(recordPushes);
   const page = await open({ as: dana });
   await openJob(page, order);
   await press(page, 'Start handover');
@@ -88,10 +100,10 @@ test('Acceptance check 9: an ID aged 20 is refused, and the customer gets a push
   await see(page, 'This ID is under 21');
   await checkScreen(page, 'driver-read-back');
 
-  await Promise.all([
-    see(customer, 'Delivery refused'),
-    press(page, 'Yes, refuse the delivery'),
-  ]);
+  await press(page, 'Yes, refuse the delivery');
+  await customer.waitForFunction(() =>
+    window.pushes.includes('Delivery refused'),
+  );
   await see(page, 'Not handed over');
   await checkScreen(page, 'driver-refused');
   expect((await server.as(sam).get(path)).body.refuseReason).toBe('under_age');

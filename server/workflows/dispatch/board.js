@@ -27,6 +27,7 @@ async function presentRows(context, reviewer, orders, { flagsOf, reports }) {
     ...shown[at],
     flags: flagsOf(order),
     driverName: nameOf(order.driverId),
+    driverPhone: drivers.get(order.driverId)?.phone ?? null,
     reports: reports
       .filter(report => report.reservationId === order.id)
       .map(

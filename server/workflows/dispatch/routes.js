@@ -32,6 +32,7 @@ const reportSchema = z.strictObject({
 const boardRowSchema = reservationSchema.extend({
   flags: z.array(z.enum(FLAGS)),
   driverName: z.string().nullable(),
+  driverPhone: z.string().nullable(),
   reports: z.array(reportSchema),
 });
 

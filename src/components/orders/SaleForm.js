@@ -1,9 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCents } from '../../../rules/money.js';
 import { REFUSAL_REASONS } from '../../../rules/statusMoves.js';
-import Button from '../Button';
 import Card from '../Card';
 import FormError from '../form/FormError';
 import Header from '../Header';
@@ -11,6 +10,7 @@ import KeyValue from '../KeyValue';
 import Notice from '../Notice';
 import { confirm } from '../overlays/dialogs';
 import Screen from '../Screen';
+import ActionPair from './ActionPair';
 import ReasonSheet from './ReasonSheet';
 import IdFields from './sale/IdFields';
 import PaymentFields, { ChangeDue } from './sale/PaymentFields';
@@ -19,6 +19,7 @@ import { useSaleForm } from './sale/useSaleForm';
 /**
  * A whole screen that ends an arrived `order`: the ID, then the payment, or a
  * refusal at either step. `renderIntro(form)` goes above the ID's fields.
+ * `onOutcome(outcome, changeCents)` may reject.
  */
 const SaleForm = ({ order, eyebrow, renderIntro, onOutcome }) => {
   const { t } = useTranslation();
@@ -27,6 +28,15 @@ const SaleForm = ({ order, eyebrow, renderIntro, onOutcome }) => {
   const [isRefusing, setRefusing] = useState(false);
   const { control, formState } = form;
   const isPaying = step === 'payment';
+
+  // A switch takes no focus, so nothing else would bring its error into view.
+  const scrollRef = useRef(null);
+  const cardError = formState.errors.registryCardChecked;
+  useEffect(() => {
+    if (cardError) {
+      scrollRef.current.scrollToEnd();
+    }
+  }, [cardError]);
 
   usePreventRemove(formState.isDirty, async ({ data }) => {
     const question = t('driver.sale.leave', { returnObjects: true });
@@ -40,6 +50,7 @@ const SaleForm = ({ order, eyebrow, renderIntro, onOutcome }) => {
   return (
     <Screen
       key={step}
+      scrollRef={scrollRef}
       header={
         <Header eyebrow={eyebrow} title={t(`driver.sale.titles.${step}`)} />
       }
@@ -47,10 +58,16 @@ const SaleForm = ({ order, eyebrow, renderIntro, onOutcome }) => {
         <>
           {isPaying && <ChangeDue control={control} />}
           <FormError control={control} />
-          <Button
-            label={t(`driver.sale.submit.${step}`)}
-            busy={formState.isSubmitting}
-            onPress={submit}
+          <ActionPair
+            side={{
+              label: t('driver.sale.cannotDeliver'),
+              onPress: () => setRefusing(true),
+            }}
+            main={{
+              label: t(`driver.sale.submit.${step}`),
+              busy: formState.isSubmitting,
+              onPress: submit,
+            }}
           />
         </>
       }
@@ -73,12 +90,6 @@ const SaleForm = ({ order, eyebrow, renderIntro, onOutcome }) => {
           <IdFields form={form} order={order} today={today} onSubmit={submit} />
         </>
       )}
-      <Button
-        kind="caution"
-        icon="hand-back-left-outline"
-        label={t('driver.sale.cannotDeliver')}
-        onPress={() => setRefusing(true)}
-      />
       <ReasonSheet
         visible={isRefusing}
         title={t('driver.sale.refusalTitle')}

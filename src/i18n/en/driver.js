@@ -6,7 +6,7 @@ export default {
   payMethods: { cash: 'Cash', debit: 'Debit' },
   jobs: {
     eyebrow: 'Your deliveries',
-    title: 'No open jobs',
+    title: 'Jobs',
     open_one: '{{count}} open job',
     open_other: '{{count}} open jobs',
     today: 'Today',

@@ -1,6 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatCents } from '../../../rules/money.js';
 import { isOpen } from '../../../rules/statusMoves.js';
-import { Button, Card, Header, Screen, Skeleton, Text } from '../../components';
+import {
+  Button,
+  Card,
+  Header,
+  KeyValue,
+  Screen,
+  Skeleton,
+  Text,
+} from '../../components';
 import Outcome from '../../components/orders/Outcome';
 import SaleForm from '../../components/orders/SaleForm';
 import PrivatePhoto from '../../components/PrivatePhoto';
@@ -38,6 +48,7 @@ const Handover = ({ navigation, route }) => {
   const query = useJob(reservationId);
   const job = query.data;
   const report = useDoorReport(job);
+  const [changeCents, setChangeCents] = useState(null);
   if (!job) {
     return <JobMissing query={query} jobId={reservationId} />;
   }
@@ -56,7 +67,10 @@ const Handover = ({ navigation, route }) => {
         order={job}
         eyebrow={eyebrow}
         renderIntro={renderIntro}
-        onOutcome={report.mutateAsync}
+        onOutcome={(outcome, change) => {
+          setChangeCents(change);
+          return report.mutateAsync(outcome);
+        }}
       />
     );
   }
@@ -76,6 +90,15 @@ const Handover = ({ navigation, route }) => {
       ) : (
         <>
           <Outcome order={job} large />
+          {job.status === 'completed' && changeCents > 0 && (
+            <Card>
+              <KeyValue
+                strong
+                label={t('driver.sale.changeDue')}
+                value={formatCents(changeCents)}
+              />
+            </Card>
+          )}
           <OutboxNotices jobId={job.id} />
         </>
       )}

@@ -18,8 +18,7 @@ const MONEY = { inputMode: 'decimal', icon: 'currency-usd' };
 
 export const ChangeDue = ({ control }) => {
   const { t } = useTranslation();
-  const entry = useWatch({ control });
-  const cents = entry.payMethod === 'cash' ? changeDue(entry) : null;
+  const cents = changeDue(useWatch({ control }));
   return cents === null || cents < 0 ? null : (
     <KeyValue
       strong

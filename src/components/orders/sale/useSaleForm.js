@@ -3,7 +3,11 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../../rules/calendar.js';
-import { asTypedCents, saleOfEntry } from '../../../../rules/doorEntry.js';
+import {
+  asTypedCents,
+  changeDue,
+  saleOfEntry,
+} from '../../../../rules/doorEntry.js';
 import { dateAtDoor, judgeSale } from '../../../../rules/handover.js';
 import {
   idEntrySchema,
@@ -13,7 +17,7 @@ import { useServerClock } from '../../../hooks/clock';
 import { showFailure } from '../../form/FormError';
 import { confirm } from '../../overlays/dialogs';
 
-/** The steps 'id' and 'payment'. `onOutcome` gets the sale or the refusal, and may reject. */
+/** The steps 'id' and 'payment'. */
 export function useSaleForm(order, onOutcome) {
   const { t } = useTranslation();
   const now = useServerClock();
@@ -68,7 +72,11 @@ export function useSaleForm(order, onOutcome) {
       totalCents,
     });
     const ask = (code, field) =>
-      form.setError(field, { message: t(`driver.sale.missing.${code}`) });
+      form.setError(
+        field,
+        { message: t(`driver.sale.missing.${code}`) },
+        { shouldFocus: field === 'reason' },
+      );
     if (verdict.failures.length > 0) {
       await readBack(sale, verdict);
     } else if (verdict.missing.includes('card_check_required')) {
@@ -79,7 +87,10 @@ export function useSaleForm(order, onOutcome) {
       ask('amount_reason_required', 'reason');
     } else {
       const isTotal = sale.collectedCents === totalCents;
-      await onOutcome({ ...sale, reason: isTotal ? null : sale.reason });
+      await onOutcome(
+        { ...sale, reason: isTotal ? null : sale.reason },
+        changeDue(entry),
+      );
     }
   }
 

@@ -1,8 +1,8 @@
 export default {
   eyebrow: 'Late and flagged first',
   title: 'Dispatch',
-  orders_one: '{{count}} order to see through',
-  orders_other: '{{count}} orders to see through',
+  orders_one: '{{count}} active order',
+  orders_other: '{{count}} active orders',
   empty: 'No orders in progress',
   emptyHint: 'A new reservation appears here by itself.',
   noDriver: 'No driver yet',
@@ -12,12 +12,10 @@ export default {
   accept: 'Accept order',
   assign: 'Assign a driver',
   driver: 'Driver',
-  reassign: 'Driver. Tap to reassign.',
+  reassign: 'Reassign',
+  callDriver: 'Call the driver',
   flags: {
-    door_conflict: {
-      title: 'Door report to settle',
-      message: 'Call the driver to learn what happened, then settle it below.',
-    },
+    door_conflict: { title: 'Door report to settle' },
     left_at_door: {
       title: 'Left at arrived',
       message:
@@ -47,10 +45,7 @@ export default {
       title: 'Driver disabled',
       message: 'This driver can no longer sign in. Reassign the order.',
     },
-    to_return: {
-      title: 'Goods to return',
-      message: 'They stay off the menu until they are marked returned.',
-    },
+    to_return: { title: 'Goods to return' },
   },
   checkAddress: {
     title: 'Have you checked this address?',
@@ -59,7 +54,7 @@ export default {
     confirmLabel: 'Checked, accept order',
   },
   decline: {
-    label: 'Decline order',
+    label: 'Decline',
     title: 'Why is it declined?',
     submit: 'Decline and tell the customer',
   },

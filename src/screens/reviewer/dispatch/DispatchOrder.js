@@ -1,16 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  canMove,
-  DECLINE_REASONS,
-  isOpen,
-} from '../../../../rules/statusMoves.js';
+import { DECLINE_REASONS, isOpen } from '../../../../rules/statusMoves.js';
 import {
   Button,
   Card,
   Divider,
   Header,
-  ListRow,
   Notice,
   QueryState,
   Screen,
@@ -25,9 +20,13 @@ import Timeline from '../../../components/orders/Timeline';
 import Totals from '../../../components/orders/Totals';
 import { useBoardOrder, useMoveOrder } from '../../../hooks/dispatch';
 import DoorReport from './DoorReport';
+import DriverCard from './DriverCard';
 import DriverSheet from './DriverSheet';
 import { FLAG_LOOKS } from './flagLooks';
 import { mainActionOf } from './mainActions';
+
+// The outcome and the report's own card say these in full.
+const SAID_ELSEWHERE = ['to_return', 'door_conflict'];
 
 const DispatchOrder = ({ route }) => {
   const { t } = useTranslation();
@@ -44,6 +43,7 @@ const DispatchOrder = ({ route }) => {
     );
   }
   const pickDriver = () => setSheet('driver');
+  const askReason = () => setSheet('reason');
   const closeSheet = () => setSheet(null);
   const MainAction = mainActionOf(order);
   const ending = order.status === 'requested' ? 'decline' : 'cancel';
@@ -57,7 +57,13 @@ const DispatchOrder = ({ route }) => {
         />
       }
       footer={
-        MainAction && <MainAction order={order} onPickDriver={pickDriver} />
+        MainAction && (
+          <MainAction
+            order={order}
+            onPickDriver={pickDriver}
+            onDecline={askReason}
+          />
+        )
       }
       onRefresh={query.refetch}
     >
@@ -66,26 +72,19 @@ const DispatchOrder = ({ route }) => {
       ) : (
         <Outcome order={order} />
       )}
-      {order.flags.map(flag => (
-        <Notice
-          key={flag}
-          {...FLAG_LOOKS[flag]}
-          {...t(`reviewer.dispatch.flags.${flag}`, { returnObjects: true })}
-        />
-      ))}
+      {order.flags
+        .filter(flag => !SAID_ELSEWHERE.includes(flag))
+        .map(flag => (
+          <Notice
+            key={flag}
+            {...FLAG_LOOKS[flag]}
+            {...t(`reviewer.dispatch.flags.${flag}`, { returnObjects: true })}
+          />
+        ))}
       {order.reports.map(report => (
         <DoorReport key={report.id} report={report} order={order} />
       ))}
-      {Boolean(order.driverName) && (
-        <ListRow
-          icon="steering"
-          title={order.driverName}
-          subtitle={t(
-            `reviewer.dispatch.${isOpen(order.status) ? 'reassign' : 'driver'}`,
-          )}
-          onPress={isOpen(order.status) ? pickDriver : undefined}
-        />
-      )}
+      <DriverCard order={order} onReassign={pickDriver} />
       <CustomerStop order={order} />
       <StoreStop order={order} />
       <Card>
@@ -98,11 +97,11 @@ const DispatchOrder = ({ route }) => {
           <Timeline reservation={order} />
         </Card>
       </Section>
-      {canMove(order.status, 'cancelled', 'reviewer') && (
+      {isOpen(order.status) && ending === 'cancel' && (
         <Button
           kind="caution"
-          label={t(`reviewer.dispatch.${ending}.label`)}
-          onPress={() => setSheet('reason')}
+          label={t('reviewer.dispatch.cancel.label')}
+          onPress={askReason}
         />
       )}
       <ReasonSheet

@@ -38,7 +38,7 @@ const RecordOutcome = ({ navigation, route }) => {
       order={order}
       eyebrow={t('reviewer.dispatch.order', { code: order.code })}
       renderIntro={renderIntro}
-      onOutcome={move.mutateAsync}
+      onOutcome={outcome => move.mutateAsync(outcome)}
     />
   );
 };

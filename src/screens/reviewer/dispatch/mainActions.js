@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isOpen, mustGoBack } from '../../../../rules/statusMoves.js';
 import { Button, confirm, toast } from '../../../components';
+import ActionPair from '../../../components/orders/ActionPair';
 import ReturnButton from '../../../components/orders/ReturnButton';
 import { useMoveOrder, useReturnOrder } from '../../../hooks/dispatch';
 import { errorText } from '../../../i18n/errorText';
 
 const showError = error => toast.error(errorText(error));
 
-const Accept = ({ order }) => {
+const Accept = ({ order, onDecline }) => {
   const { t } = useTranslation();
   const move = useMoveOrder(order.id);
   async function accept() {
@@ -25,11 +26,13 @@ const Accept = ({ order }) => {
     }
   }
   return (
-    <Button
-      icon="check"
-      label={t('reviewer.dispatch.accept')}
-      busy={move.isPending}
-      onPress={accept}
+    <ActionPair
+      side={{ label: t('reviewer.dispatch.decline.label'), onPress: onDecline }}
+      main={{
+        label: t('reviewer.dispatch.accept'),
+        busy: move.isPending,
+        onPress: accept,
+      }}
     />
   );
 };
