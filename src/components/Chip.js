@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
     borderWidth: 1,

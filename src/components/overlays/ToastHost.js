@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,9 +8,15 @@ import IconButton from '../IconButton';
 import ListRow from '../ListRow';
 import { TONE_ICONS } from '../Notice';
 
-const Toast = ({ message: { message, description, tone = 'info' } }) => {
+const Toast = ({ message: toast }) => {
+  const { message, description, tone = 'info' } = toast;
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  // The library's own timer starts after its animation, so it can outlive the host.
+  useEffect(() => {
+    const timer = setTimeout(hideMessage, toast.duration);
+    return () => clearTimeout(timer);
+  }, [toast]);
   return (
     <View role="alert" style={[styles.toast, { marginTop: top + space.sm }]}>
       <ListRow
@@ -31,7 +38,7 @@ const Toast = ({ message: { message, description, tone = 'info' } }) => {
 };
 
 const ToastHost = () => (
-  <FlashMessage position="top" MessageComponent={Toast} />
+  <FlashMessage position="top" autoHide={false} MessageComponent={Toast} />
 );
 
 export default ToastHost;
