@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { expect } from 'expect';
 import Papa from 'papaparse';
+import { nearestFirst } from '../../rules/storeFinder.js';
 import { importStores } from '../../server/modules/dispensaries/index.js';
 import { startServer } from '../../test/support/server.js';
 
@@ -54,9 +55,15 @@ for (const town of ['Manchester', 'Stamford', 'New London']) {
     ).find(({ city }) => city.toLowerCase() === town.toLowerCase());
     const away = row => chord([lat, lng], [row.latitude, row.longitude]);
     const expected = rowsOf(RETAILERS).sort((a, b) => away(a) - away(b));
-    const stores = await list(`lat=${lat}&lng=${lng}`);
-    expect(stores.map(store => store.licenseNumber)).toEqual(
-      expected.map(row => row.license),
-    );
+    const byServer = await list(`lat=${lat}&lng=${lng}`);
+    const byHome = nearestFirst(await list(''), {
+      lat: Number(lat),
+      lng: Number(lng),
+    });
+    for (const stores of [byServer, byHome]) {
+      expect(stores.map(store => store.licenseNumber)).toEqual(
+        expected.map(row => row.license),
+      );
+    }
   });
 }

@@ -80,7 +80,7 @@ test('a 2,000-product menu draws a screenful, and a stock update redraws one car
   expect(screen.getAllByText(/^Bud #/).length).toBeLessThan(20);
 
   // Each drawing of a card words its potency once.
-  const drawn = jest.spyOn(productText, 'potencyText');
+  const drawn = jest.spyOn(productText, 'potencyLines');
   const other = await backend.world.addCustomer();
   await backend.world.reserve(other, [[products[1], 2]]);
   await see('Only 4 left');

@@ -79,7 +79,7 @@ for (const colorScheme of ['light', 'dark']) {
     await press(page, 'Edibles');
     await control(page, /^Add /).first().waitFor();
     await check('search');
-    await press(page, 'Filters');
+    await press(page, 'Filters, 1');
     await check('filters');
   });
 }

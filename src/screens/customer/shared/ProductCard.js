@@ -15,7 +15,7 @@ import {
 import { useOnline } from '../../../hooks/connection';
 import { selectQuantity } from '../../../store/cart';
 import { TOUCH_TARGET, radius, space, usePalette } from '../../../theme';
-import { potencyText, sizeText, strainText } from './productText';
+import { potencyLines, sizeText, strainText } from './productText';
 import { FEW_LEFT, stockMark } from './stockMark';
 import { storeOf, useAddToCart } from './useAddToCart';
 
@@ -62,9 +62,17 @@ const ProductCard = ({
     isBoughtBefore && { tone: 'success', label: t('browsing.card.bought') },
   ].filter(Boolean);
   const tag = strainText(product) ?? t(`common.category.${product.category}`);
-  const potency = potencyText(product);
+  const potency = potencyLines(product);
   const seller = showStore && product.dispensaryName;
-  const spoken = [name, price, sizeText(product), tag, brand, potency, seller]
+  const spoken = [
+    name,
+    price,
+    sizeText(product),
+    tag,
+    brand,
+    ...potency,
+    seller,
+  ]
     .concat(marks.map(mark => mark.label))
     .filter(Boolean);
 
@@ -100,11 +108,11 @@ const ProductCard = ({
               {brand}
             </Text>
           )}
-          {potency && (
-            <Text variant="caption" color="muted">
-              {potency}
+          {potency.map(line => (
+            <Text key={line} variant="caption" color="muted">
+              {line}
             </Text>
-          )}
+          ))}
           {seller && (
             <Text variant="label" numberOfLines={2}>
               {seller}

@@ -23,17 +23,20 @@ export function amountText(product, compound) {
   });
 }
 
-/** "THC 22% · CBD 1%". */
-export function potencyText(product) {
+/** ["THC 22%", "CBD 1%"]. */
+export function potencyLines(product) {
   if (product.checkLabel) {
-    return i18next.t('browsing.amount.checkLabel');
+    return [i18next.t('browsing.amount.checkLabel')];
   }
-  const amounts = ['thc', 'cbd'].map(compound => {
+  return ['thc', 'cbd'].flatMap(compound => {
     const amount = amountText(product, compound);
-    return amount && i18next.t(`browsing.amount.${compound}`, { amount });
+    return amount ? [i18next.t(`browsing.amount.${compound}`, { amount })] : [];
   });
-  return joinFacts(...amounts) || null;
 }
+
+/** "THC 22% · CBD 1%". */
+export const potencyText = product =>
+  joinFacts(...potencyLines(product)) || null;
 
 /** "3.5 g · Hybrid · THC 22%". */
 export const factsText = product =>

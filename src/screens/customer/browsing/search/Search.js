@@ -62,7 +62,11 @@ const Search = ({ route: { params } }) => {
         header={
           <Header
             eyebrow={t('browsing.search.eyebrow')}
-            title={t('browsing.search.title')}
+            title={t(
+              filters.category
+                ? `common.category.${filters.category}`
+                : 'browsing.search.title',
+            )}
             actions={[filterButton]}
           >
             <SearchField
