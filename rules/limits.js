@@ -56,3 +56,15 @@ export const totalMg = entries =>
 
 export const usedMgOn = (usage, program, date, profile) =>
   totalMg(fullestWindow(usage, program, date, profile));
+
+// A driver sets out this long before a slot at most, which can be on the evening before.
+const SETTING_OUT_MS = 3 * 3_600_000;
+
+/**
+ * `usage` as it will really be handed over, for goods that leave the store `now`: an order that
+ * goes out ahead of its day counts today, so that a week's limits cannot arrive at once.
+ */
+export const asHandedOver = (usage, now, today) =>
+  usage.map(entry =>
+    entry.slotStart > now + SETTING_OUT_MS ? { ...entry, date: today } : entry,
+  );

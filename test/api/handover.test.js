@@ -137,3 +137,19 @@ test('a scan gives what the barcode says, never what the account says', async t 
   });
   expect(await scan(await plainPhoto())).toBeNull();
 });
+
+test('two days’ limits cannot be picked up on one day, and a midnight slot can leave the evening before', async t => {
+  const { world, clock, flower, store, driver, orderAt, act } = await setUp(t);
+  await world.setMenu(store, [{ stock: 30 }]);
+  const ounce = { lines: [[flower, 8]] };
+  await orderAt('completed', { ...ounce, slotStart: january(6) });
+  const tomorrow = await orderAt('confirmed', {
+    ...ounce,
+    slotStart: january(7, 0),
+  });
+  const pickUp = async () =>
+    outcomeOf(await act(driver, tomorrow, 'status', { status: 'picked_up' }));
+  expect(await pickUp()).toBe('422 over_limit');
+  clock.set(january(6, 23));
+  expect(await pickUp()).toBe('200');
+});

@@ -53,11 +53,16 @@ for (const { program, limitG, days, waitDays } of [
         .sort((a, b) => a.slotStart - b.slotStart);
       if (open.length > 0) {
         const [first] = open;
-        await world.advance(
-          { ...first, totalCents: first.subtotalCents + first.taxCents },
-          'completed',
-          { customer },
-        );
+        await world
+          .advance(
+            { ...first, totalCents: first.subtotalCents + first.taxCents },
+            'completed',
+            { customer },
+          )
+          .catch(
+            // Pick-up refuses an order that would leave ahead of its day on top of another.
+            error => expect(error.message).toContain('over_limit'),
+          );
       }
       await runJobsAt(clock.now() + (round % 2) * 2 * waitDays * DAY);
     }

@@ -112,6 +112,10 @@ const STEPS = {
       'status',
       { ...sale, status: status ?? 'completed' },
     );
+    if (status === 'picked_up' && model.leavesTooMuch(order)) {
+      expect(outcomeOf(answer)).toBe('422 over_limit');
+      return 'too early';
+    }
     expect(answer.status).toBe(status ? 200 : 409);
     if (status) {
       model.setStatus(

@@ -77,6 +77,20 @@ export function createOrderModel(clock, { slotCapacity, onHand }) {
     refusalOf,
     setStatus,
 
+    /** Goods that leave over three hours ahead of their slot count on the day they leave. */
+    leavesTooMuch(order) {
+      const handoverDay = ({ slot }) =>
+        dayOf(slot > clock.now() + 3 * HOUR ? clock.now() : slot);
+      const isPatient = Boolean(order.customer.cardId);
+      const together = orders.filter(
+        other =>
+          other.customer === order.customer &&
+          (other === order || ['out', 'sold'].includes(other.goods)) &&
+          (isPatient || handoverDay(other) === handoverDay(order)),
+      );
+      return sumOf(together, 'grams') > (isPatient ? 140 : 28);
+    },
+
     recordSale: order =>
       isOpen(order) ? setStatus(order, 'completed') : sell(order),
 

@@ -59,6 +59,7 @@ export async function usageEntries(db, context, userId) {
       'dispensaryId',
       'goods',
       'program',
+      'slotStart',
       'slotDate as date',
       'flowerMg',
     ])

@@ -1,8 +1,12 @@
 import { isLicensedOn } from '../../../rules/licensing.js';
+import { asHandedOver, limitMgOf, usedMgOn } from '../../../rules/limits.js';
 import { standingOn } from '../../../rules/standing.js';
 import { findStore } from '../../modules/dispensaries/index.js';
 import { markAddressChecked } from '../../modules/places/index.js';
-import { markOrdersAddressChecked } from '../../modules/reservations/index.js';
+import {
+  markOrdersAddressChecked,
+  usageEntries,
+} from '../../modules/reservations/index.js';
 import { reviewedCards } from '../../modules/verification/index.js';
 import { Refusal } from '../../platform/refusal.js';
 import { decideSale } from '../handover/deciding.js';
@@ -25,19 +29,35 @@ async function accept({ trx, order }, { addressChecked }) {
   await markOrdersAddressChecked(trx, order);
 }
 
+async function exceedsLimit(trx, context, order, card) {
+  const { clock, profile } = context;
+  const { id, program } = order;
+  const entries = await usageEntries(trx, context, order.userId);
+  const leaving = entries.filter(
+    entry => entry.goods !== 'held' || entry.id === id,
+  );
+  const usage = asHandedOver(leaving, clock.now(), clock.today());
+  const date = usage.find(entry => entry.id === id)?.date ?? clock.today();
+  return (
+    usedMgOn(usage, program, date, profile) >
+    limitMgOf({ program, card }, profile)
+  );
+}
+
 /** Goods leave the store only for someone who could still reserve them. */
 async function pickUp({ trx, context, order, customer }) {
   const date = [order.slotDate, context.clock.today()].sort().at(-1);
+  const { card } = standingOn(await reviewedCards(trx, customer.id), date);
+  const lacksCard = order.program === 'medical' && !card;
   const failing = {
     id_required: customer.verifyStatus !== 'approved',
     id_expired: customer.idExpiresOn < date,
-    medical_only:
-      order.program === 'medical' &&
-      !standingOn(await reviewedCards(trx, customer.id), date).card,
+    medical_only: lacksCard,
     store_unavailable: !isLicensedOn(
       await findStore(trx, order.dispensaryId),
       date,
     ),
+    over_limit: !lacksCard && (await exceedsLimit(trx, context, order, card)),
   };
   const problems = Object.keys(failing)
     .filter(code => failing[code])

@@ -31,6 +31,8 @@ export default {
         "The customer's ID has expired. Leave the order and tell dispatch.",
       medical_only:
         "The customer's medical card is no longer valid. Leave the order and tell dispatch.",
+      over_limit:
+        'Delivering this today would put the customer over the limit. Pick it up on its own day, or tell dispatch.',
       store_unavailable:
         'This store cannot sell today. Leave the order and tell dispatch.',
     },
