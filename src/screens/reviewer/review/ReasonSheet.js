@@ -63,13 +63,7 @@ const ReasonSheet = ({ visible, kind, action, warning, onSubmit, onClose }) => {
       }
     >
       {Boolean(warning) && <Notice tone="warning" message={warning} />}
-      <ChoiceField
-        chips
-        control={control}
-        name="choice"
-        label={t('reviewer.review.why.choice')}
-        options={options}
-      />
+      {/* First, so that a keyboard leaves it in view. */}
       {choice === OWN_WORDS && (
         <TextField
           autoFocus
@@ -79,6 +73,13 @@ const ReasonSheet = ({ visible, kind, action, warning, onSubmit, onClose }) => {
           label={t('reviewer.review.why.willRead')}
         />
       )}
+      <ChoiceField
+        chips
+        control={control}
+        name="choice"
+        label={t('reviewer.review.why.choice')}
+        options={options}
+      />
       {READY[kind].includes(choice) && (
         <Notice
           icon="message-text-outline"
