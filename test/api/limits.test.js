@@ -220,3 +220,15 @@ test('only a patient notes a purchase, within the window, and only they can remo
       .status,
   ).toBe(404);
 });
+
+test('a patient who is over the limit can still be brought goods that count toward none', async t => {
+  const { server, world, orderAt } = await startShop(t, {
+    menu: [{ category: 'Topical' }],
+  });
+  const customer = await world.addPatient();
+  const noted = await server
+    .as(customer)
+    .post('/other-purchases', { date: '2027-01-06', flowerEquivG: 150 });
+  expect(noted.status).toBe(201);
+  expect((await orderAt('completed', { customer })).status).toBe('completed');
+});

@@ -31,7 +31,11 @@ async function accept({ trx, order }, { addressChecked }) {
 
 async function exceedsLimit(trx, context, order, card) {
   const { clock, profile } = context;
-  const { id, program } = order;
+  const { id, program, flowerMg } = order;
+  // As at Confirm, goods that count toward no limit are never held back by one.
+  if (flowerMg === 0) {
+    return false;
+  }
   const entries = await usageEntries(trx, context, order.userId);
   const leaving = entries.filter(
     entry => entry.goods !== 'held' || entry.id === id,
