@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController } from 'fastify';
+import { z } from 'zod';
 import { PUBLIC, controlAccess } from './platform/access.js';
 import { sendError, applyHttpConventions } from './platform/http.js';
 import { swaggerOptions } from './platform/openapi.js';
@@ -18,7 +19,13 @@ async function api(app, context) {
   ROUTES.forEach(addRoutes => addRoutes(app, context));
   app.get(
     '/openapi.json',
-    { config: { access: PUBLIC }, schema: { summary: 'This document' } },
+    {
+      config: { access: PUBLIC },
+      schema: {
+        summary: 'This document',
+        response: { 200: z.looseObject({}) },
+      },
+    },
     async () => app.swagger(),
   );
 }

@@ -23,7 +23,8 @@ const multipartBody = ({ photos, fields = z.object({}) }) => ({
 });
 
 function describeRoute(document) {
-  const { upload, ...stated } = document.schema ?? {};
+  // @fastify/websocket hides its route, and this document has them all.
+  const { upload, hide, ...stated } = document.schema ?? {};
   const { schema, url } = jsonSchemaTransform({
     ...document,
     schema: { ...stated, ...(upload && multipartBody(upload)) },
@@ -34,7 +35,7 @@ function describeRoute(document) {
     description:
       `For: ${access.join(', ')}. ${schema.description ?? ''}`.trim(),
   };
-  return { url, schema: { ...schema, ...signedIn } };
+  return { url, schema: { ...schema, ...signedIn, hide: hide && !access } };
 }
 
 function addErrors({ openapiObject }) {

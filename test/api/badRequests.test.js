@@ -39,26 +39,31 @@ async function expectEveryRouteToCope(t, changesOf) {
   const failures = [];
   let sent = 0;
   for (const name of Object.keys(routesFor(records))) {
-    const count = [
-      ...changesOf(routesFor(records)[name][1] ?? {}, server.routes.get(name)),
-    ].length;
-    for (let at = 0; at < count; at += 1) {
-      const [[role], request = {}] = routesFor(records)[name];
-      const change = [...changesOf(request, server.routes.get(name))][at];
-      const answer = await callRoute(server, records[role], name, {
-        ...request,
-        ...change,
-      });
+    const goodRequest = () => routesFor(records)[name][1] ?? {};
+    const changesNow = () => [
+      ...changesOf(goodRequest(), server.routes.get(name)),
+    ];
+    const [[role]] = routesFor(records)[name];
+    let changes = changesNow();
+    let usedUp = false;
+    for (let at = 0; at < changes.length; at += 1) {
+      const request = { ...goodRequest(), ...changes[at] };
+      const answer = await callRoute(server, records[role], name, request);
       sent += 1;
       if (!isSound(answer)) {
         failures.push(
-          `${name} ${JSON.stringify(change).slice(0, 300)}: ${answer.status}`,
+          `${name} ${JSON.stringify(changes[at]).slice(0, 300)}: ${answer.status}`,
         );
       }
-      // A move that was accepted has used its record up.
-      if (answer.status < 300 && !change.headers && USES_UP.test(name)) {
-        records = await addRecords(server);
+      if (answer.status < 300 && changes[at].body && USES_UP.test(name)) {
+        await records.renew(request.id ?? request.own);
+        changes = changesNow();
+        usedUp = true;
       }
+    }
+    // A revocation takes other records with it.
+    if (usedUp) {
+      records = await addRecords(server);
     }
   }
   expect(failures).toEqual([]);

@@ -72,28 +72,12 @@ test('every route has its permission stated in test/support/everyRoute.js', () =
 });
 
 test('every route refuses each stranger, or shows them nothing of the customer', async () => {
-  const {
-    customer,
-    atDoor,
-    requested,
-    bought,
-    approvedId,
-    card,
-    address,
-    noted,
-  } = records;
+  const { customer, address } = records;
+  const theirs =
+    'customer address atDoor requested checkedOut bought approvedId pendingId card noted';
   const secrets = [
     customer.email,
-    ...[
-      customer,
-      atDoor,
-      requested,
-      bought,
-      approvedId,
-      card,
-      address,
-      noted,
-    ].map(({ id }) => id),
+    ...theirs.split(' ').map(name => records[name].id),
   ];
   const ownView = async () =>
     (await server.as(customer).get('/reservations')).body;

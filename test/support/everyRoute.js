@@ -192,71 +192,95 @@ export const routesFor = r => ({
   'POST /store/orders/:id/decline': [[S], { own: r.requested, body: reason }],
 });
 
-/** One record of every kind, all about one `customer`, `driver` and `store` key. */
-export async function addRecords({ world, as, context }) {
+/** Makers of the records that a request can use up. */
+function makersFor({ world, as }, { customer, driver, reviewer, lines }) {
+  const post = async (who, ...request) => (await as(who).post(...request)).body;
+  const make = {
+    async approvedId() {
+      const { id } = await make.pendingId();
+      return post(reviewer, `/id-submissions/${id}/decision`, {
+        approve: true,
+        idExpiresOn: ID_EXPIRES_ON,
+      });
+    },
+    pendingId: async () => (await sendId(as(customer))).body,
+    card: () => world.addCard(customer),
+    pendingCard: () => world.addCard(customer, { status: 'pending' }),
+    requested: () => world.reserve(customer, lines),
+    atDoor: async () =>
+      world.advance(await make.requested(), 'arrived', { driver }),
+    bought: async () =>
+      world.advance(await make.requested(), 'completed', { driver, customer }),
+    async report() {
+      const { id, createdAt } = await make.bought();
+      await post(driver, `/reservations/${id}/door-reports`, {
+        status: 'refused',
+        ...reason,
+        reportId: id,
+        happenedAt: createdAt,
+      });
+      return { id };
+    },
+  };
+  return make;
+}
+
+/**
+ * One record of every kind, all about one `customer`, `driver` and `store` key.
+ * `renew(record)` puts a fresh one in the place of one that was used up.
+ */
+export async function addRecords(server) {
+  const { world, as, context } = server;
+  // A topical counts toward no limit.
   const shop = await world.addStore({
-    menu: [{ stock: 1000 }],
+    menu: [{ stock: 1000, category: 'Topical' }],
     slotCapacity: 1000,
   });
-  const lines = [shop.products];
-  const customer = await world.addPatient();
-  const driver = await world.addDriver();
-  const reviewer = await world.addReviewer();
-  const post = async (who, path, body) => (await as(who).post(path, body)).body;
-
-  const approvedId = (await sendId(as(customer))).body;
-  await post(reviewer, `/id-submissions/${approvedId.id}/decision`, {
-    approve: true,
-    idExpiresOn: ID_EXPIRES_ON,
-  });
-  const orderAt = async status =>
-    world.advance(await world.reserve(customer, lines), status, {
-      driver,
-      customer,
-    });
-  const bought = await orderAt('completed');
-  const atDoor = await orderAt('arrived');
-  const report = { id: bought.id };
-  await post(driver, `/reservations/${bought.id}/door-reports`, {
-    status: 'refused',
-    ...reason,
-    reportId: report.id,
-    happenedAt: bought.createdAt,
+  const [product] = shop.products;
+  const cast = {
+    customer: await world.addCustomer(),
+    driver: await world.addDriver(),
+    reviewer: await world.addReviewer(),
+    lines: [[product]],
+  };
+  const { customer, lines } = cast;
+  const make = makersFor(server, cast);
+  const made = {};
+  for (const name of Object.keys(make)) {
+    made[name] = await make[name]();
+  }
+  const cart = await world.cartFor(customer, lines, {
+    expectedTotalCents: 4000,
   });
   const purchase = {
     date: context.clock.today(),
     flowerEquivG: 1,
     note: 'Elsewhere.',
   };
-  return {
-    customer,
-    driver,
-    reviewer,
+  const records = {
+    ...cast,
+    ...made,
     shop,
-    approvedId,
-    bought,
-    atDoor,
-    report,
+    product,
+    cart,
     purchase,
     store: await world.addStoreKey(shop),
     neighbor: await world.addCustomer(),
-    product: shop.products[0],
     address: { id: customer.addressId },
-    card: { id: customer.cardId },
-    pendingId: (await sendId(as(customer))).body,
-    pendingCard: await world.addCard(customer, { status: 'pending' }),
-    noted: await post(customer, '/other-purchases', purchase),
-    requested: (
-      await as(customer).post(
-        '/reservations',
-        await world.cartFor(customer, lines),
-        { 'idempotency-key': CHECKOUT_KEY },
-      )
+    noted: (await as(customer).post('/other-purchases', purchase)).body,
+    checkedOut: (
+      await as(customer).post('/reservations', cart, {
+        'idempotency-key': CHECKOUT_KEY,
+      })
     ).body,
-    cart: await world.cartFor(customer, lines, { expectedTotalCents: 4000 }),
-    sale: { ...world.saleFor(customer, atDoor), ...reason },
+    sale: { ...world.saleFor(customer, made.atDoor), ...reason },
     photo: await plainPhoto(),
+    async renew(record) {
+      const name = Object.keys(make).find(each => records[each] === record);
+      records[name] = await make[name]();
+    },
   };
+  return records;
 }
 
 /** A server with `routes`, its API's route options by name, such as "GET /me". */
