@@ -136,3 +136,14 @@ test('a worker that ended while idle is started again', async () => {
   await sleep(20);
   expect(await brief.reencode(small)).toEqual(first);
 });
+
+test('even a full-size photo of noise shrinks to fit a phone’s storage', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 80 };
+  const photo = await sharp({
+    create: { width: 2000, height: 2000, channels: 3, noise },
+  })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+  expect(photo.length).toBeGreaterThan(2_000_000);
+  expect((await reader.shrink(photo)).length).toBeLessThan(400_000);
+});

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ageOn, isBirthDate } from '../../../../rules/age.js';
@@ -12,7 +13,7 @@ const FULL_DATE = 'MM/DD/YYYY';
 // The keyboard must neither offer nor learn what is on someone's ID.
 const PRIVATE = { autoComplete: 'off', autoCorrect: false, spellCheck: false };
 
-const TypedDateField = ({ control, name, onFilled, ...props }) => {
+const TypedDateField = ({ control, name, inputRef, onFilled, ...props }) => {
   const { field } = useController({ control, name });
   const change = text => {
     const date = withDateSlashes(text);
@@ -25,6 +26,12 @@ const TypedDateField = ({ control, name, onFilled, ...props }) => {
     <TextField
       control={control}
       name={name}
+      ref={input => {
+        field.ref(input);
+        if (inputRef) {
+          inputRef.current = input;
+        }
+      }}
       inputMode="numeric"
       placeholder={FULL_DATE}
       onChangeText={change}
@@ -56,6 +63,8 @@ const Age = ({ control, today, minimumAge }) => {
 const IdFields = ({ form, order, today, onSubmit }) => {
   const { t } = useTranslation();
   const { control, setFocus } = form;
+  // setFocus waits for a timer, and a quick thumb's next digits would be lost.
+  const expiryRef = useRef(null);
   const { minimumAge, registryNumberEnding: ending } = order.door;
   return (
     <>
@@ -72,12 +81,13 @@ const IdFields = ({ form, order, today, onSubmit }) => {
         control={control}
         name="idDob"
         label={t('driver.sale.idDob')}
-        onFilled={() => setFocus('idExpiresOn')}
+        onFilled={() => expiryRef.current.focus()}
       />
       <Age control={control} today={today} minimumAge={minimumAge} />
       <TypedDateField
         control={control}
         name="idExpiresOn"
+        inputRef={expiryRef}
         label={t('driver.sale.idExpiresOn')}
         onSubmitEditing={onSubmit}
       />
