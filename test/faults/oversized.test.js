@@ -130,3 +130,20 @@ test('a file that is one endless line is refused by every import, with a small h
     }
   }
 });
+
+test('a menu of millions of empty parts is refused before it is parsed', async t => {
+  const site = await createSite(t, SMALL_HEAP);
+  const { licenseNumber } = await (await site.open()).world.addStore();
+  const file = join(site.folder, 'hollow');
+  for (const text of [
+    `[${'{},'.repeat(6 * MB)}{}]`,
+    '['.repeat(9 * MB) + ']'.repeat(9 * MB),
+    `sku,name,brand,category,price,stock${'\n'.repeat(19 * MB)}`,
+  ]) {
+    await writeFile(file, text);
+    expectFailure(
+      await site.run(['import', 'menu', licenseNumber, file]),
+      'far more lines or values',
+    );
+  }
+});

@@ -15,6 +15,25 @@ export function checkMenuSize(byteCount) {
   }
 }
 
+// A parser's memory and time follow these counts, not the bytes. Each is far above what a
+// full menu needs, or a spreadsheet's million empty rows.
+const MOST_IN_JSON = { '{': 500_000, '[': 500_000, ',': 2_000_000 };
+const MOST_IN_CSV = { '\n': 1_200_000, '\r': 1_200_000 };
+
+function checkPartCount(bytes, limits) {
+  for (const [mark, most] of Object.entries(limits)) {
+    const byte = mark.charCodeAt(0);
+    let count = 0;
+    for (let at = 0; at < bytes.length; at += 1) {
+      if (bytes[at] === byte && ++count > most) {
+        throw new FileError(
+          'The file has far more lines or values than a menu can hold.',
+        );
+      }
+    }
+  }
+}
+
 // A cut inside the last cell leaves the row whole, and only the word shows it.
 const stopsMidWord = (bytes, { menuType }) =>
   Boolean(menuType) &&
@@ -48,7 +67,9 @@ function readEntry({ row, problem }) {
  */
 export async function readMenu(bytes, { report, isAmountKnown }) {
   checkMenuSize(bytes.length);
-  const entries = looksLikeJson(bytes)
+  const isJson = looksLikeJson(bytes);
+  checkPartCount(bytes, isJson ? MOST_IN_JSON : MOST_IN_CSV);
+  const entries = isJson
     ? readJsonRows(bytes)
     : readTable(bytes, { columns: MENU_COLUMNS, required: REQUIRED_COLUMNS });
   const products = [];
