@@ -5,8 +5,8 @@ import { expect } from 'expect';
 import fc from 'fast-check';
 import { cursorOf } from '../../server/platform/paging.js';
 import { expectBooksToBalance } from '../support/books.js';
+import { addRecords } from '../support/everyRecord.js';
 import {
-  addRecords,
   callRoute,
   routesFor,
   startListingRoutes,

@@ -2,8 +2,8 @@ import { after, before, test } from 'node:test';
 import { expect } from 'expect';
 import { setStaffDisabled } from '../../server/modules/accounts/index.js';
 import { TOPICS } from '../../server/workflows/live/routes.js';
+import { addRecords } from '../support/everyRecord.js';
 import {
-  addRecords,
   ANYONE,
   callRoute,
   routesFor,
