@@ -1,12 +1,11 @@
 // One-hour delivery slots, for the server only. Each starts on the local hour.
 import { deliveryIntervals } from './hours.js';
+import { MAX_LEAD_MS, MIN_LEAD_MS } from './leadTimes.js';
 import { readClock, remembered } from './localTime.js';
 
 const MINUTE_MS = 60_000;
 
 export const SLOT_MS = 60 * MINUTE_MS;
-export const MIN_LEAD_MS = 60 * MINUTE_MS;
-export const MAX_LEAD_MS = 168 * 60 * MINUTE_MS;
 
 /** From any moment of today, the furthest slot falls within this many dates. */
 export const BOOKING_DAYS = 9;

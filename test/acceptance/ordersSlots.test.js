@@ -5,6 +5,7 @@ import {
   press,
   renderApp,
   see,
+  seeNo,
   waitFor,
 } from '../support/app';
 
@@ -70,6 +71,20 @@ describe('moving a slot', () => {
     await moveToTomorrow(await world.reserve(sam, [[haze]]));
     await press(/^Move to/);
     await see(/would be 3.5 g over your limit/);
+  });
+
+  test('no slot is offered more than 7 days after the order was made', async () => {
+    const order = await world.reserve(sam, [[haze]], {
+      slotStart: '2027-01-11T17:00:00-05:00',
+    });
+    await backend.clock.set('2027-01-09T12:00:00-05:00');
+    await moveToTomorrow(order);
+    await press('Wed, Jan 13');
+    await seeNo('Thu, Jan 14');
+    await seeNo('1 – 2 PM');
+    await press('12 – 1 PM');
+    await press('Move to Wed, Jan 13, 12 – 1 PM');
+    await see('Delivery time changed');
   });
 
   test('a pick-up meanwhile ends it', async () => {

@@ -1,4 +1,5 @@
 import { addDays } from '../../../rules/calendar.js';
+import { MAX_LEAD_MS } from '../../../rules/leadTimes.js';
 import {
   earliestCountedDate,
   fullestWindow,
@@ -8,7 +9,7 @@ import {
   totalMg,
   usedMgOn,
 } from '../../../rules/limits.js';
-import { MAX_LEAD_MS, slotAt } from '../../../rules/slots.js';
+import { slotAt } from '../../../rules/slots.js';
 import { standingOn } from '../../../rules/standing.js';
 import { lockCaller } from '../../modules/accounts/index.js';
 import {

@@ -1,5 +1,5 @@
+import { isWithinReachOf } from '../../../rules/leadTimes.js';
 import { quoteFor } from '../../../rules/quote.js';
-import { MAX_LEAD_MS } from '../../../rules/slots.js';
 import { canChangeSlot } from '../../../rules/statusMoves.js';
 import { shiftSlot, updateOrder } from '../../modules/reservations/index.js';
 import { Refusal } from '../../platform/refusal.js';
@@ -52,7 +52,7 @@ export const changeSlot = (context, actor, id, slotStart) =>
     const ownFacts = await customerFacts(trx, context, customer, order.id);
     const store = await lockMenu(trx, context, order.dispensaryId);
     const { date, slot } = await slotFacts(trx, context, store, slotStart);
-    slot.isOffered &&= slotStart <= order.createdAt + MAX_LEAD_MS;
+    slot.isOffered &&= isWithinReachOf(order, slotStart);
     requireSameTerms(
       order,
       quoteFor({

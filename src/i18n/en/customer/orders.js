@@ -113,6 +113,7 @@ export default {
     confirm: 'Move to {{slot}}',
     done: 'Moved to {{slot}}',
     failed: "The time wasn't changed",
+    none: 'There is no other time within 7 days of when you reserved. Keep this one, or cancel and reserve again.',
     tooLate: 'The time can no longer be changed',
     tooLateHint: 'A reservation can move only until it is picked up.',
     back: 'Back to the reservation',

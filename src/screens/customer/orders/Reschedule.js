@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isWithinReachOf } from '../../../../rules/leadTimes.js';
 import { formatCents, formatGrams } from '../../../../rules/money.js';
 import { canChangeSlot } from '../../../../rules/statusMoves.js';
 import {
@@ -107,6 +108,8 @@ const Reschedule = ({ navigation, route }) => {
               <SlotPicker
                 storeId={order.dispensaryId}
                 value={slot?.start ?? order.slotStart}
+                isOffered={({ start }) => isWithinReachOf(order, start)}
+                noneText={t('orders.move.none')}
                 disabled={move.isPending}
                 onChange={setSlot}
               />

@@ -110,18 +110,25 @@ const Slots = ({ slots, value, onChange, disabled }) => {
   );
 };
 
-/** A store's slots by day. `value` is a slot's `start`, and `onChange` gets the whole slot. */
-const SlotPicker = ({ storeId, ...props }) => {
+/**
+ * A store's slots by day. `value` is a slot's `start`, and `onChange` gets the whole slot.
+ * `isOffered` may narrow them, and `noneText` then says why none is left.
+ */
+const SlotPicker = ({ storeId, isOffered = Boolean, noneText, ...props }) => {
   const { t } = useTranslation();
   return (
     <QueryState query={useSlots(storeId)} rows={2}>
-      {slots =>
-        slots.length === 0 ? (
-          <Notice tone="warning" message={t('checkout.slots.none')} />
+      {all => {
+        const slots = all.filter(isOffered);
+        return slots.length === 0 ? (
+          <Notice
+            tone="warning"
+            message={noneText ?? t('checkout.slots.none')}
+          />
         ) : (
           <Slots slots={slots} {...props} />
-        )
-      }
+        );
+      }}
     </QueryState>
   );
 };

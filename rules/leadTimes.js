@@ -1,0 +1,9 @@
+// How soon and how far ahead a delivery can be booked.
+const HOUR_MS = 3_600_000;
+
+export const MIN_LEAD_MS = HOUR_MS;
+export const MAX_LEAD_MS = 168 * HOUR_MS;
+
+/** A moved reservation stays within 7 days of its making. Instants are epoch ms or ISO text. */
+export const isWithinReachOf = ({ createdAt }, slotStart) =>
+  new Date(slotStart) - new Date(createdAt) <= MAX_LEAD_MS;
