@@ -40,6 +40,29 @@ const zones = [
   ...apartFromSiblings('src/screens'),
 ];
 
+const WORD_PROPS =
+  '/^(aria-label|alt|label|title|subtitle|eyebrow|message|hint|description|placeholder|error)$|(Label|Hint|Text|Title)$/';
+const WORD_HOLDERS = [
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer',
+  `JSXAttribute[name.name=${WORD_PROPS}][name.name!='enterKeyHint']`,
+];
+const LETTERS = '/[A-Za-z]/';
+
+// Text that reaches the screen as it is written. What is inside a call is a key.
+const literalWords = [
+  `JSXText[value=${LETTERS}]`,
+  ...WORD_HOLDERS.flatMap(holder =>
+    ['', ' > JSXExpressionContainer'].flatMap(braces =>
+      ['', ' > :matches(ConditionalExpression, LogicalExpression)'].flatMap(
+        choice => [
+          `${holder}${braces}${choice} > Literal[value=${LETTERS}][raw=/^['"]/]`,
+          `${holder}${braces}${choice} > TemplateLiteral > TemplateElement[value.cooked=${LETTERS}]`,
+        ],
+      ),
+    ),
+  ),
+].map(selector => ({ selector, message: 'Take words from i18next.' }));
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -68,6 +91,11 @@ module.exports = {
       env: { browser: true },
     },
     { files: ['test/{support,acceptance}/**'], env: { jest: true } },
+    {
+      files: ['src/**', 'App.js'],
+      excludedFiles: '*.test.js',
+      rules: { 'no-restricted-syntax': ['error', ...literalWords] },
+    },
     {
       files: ['src/screens/**'],
       rules: { 'no-restricted-imports': ['error', 'axios'] },

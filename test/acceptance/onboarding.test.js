@@ -1,9 +1,8 @@
-import { act } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import i18next from 'i18next';
 import {
   backend,
-  device,
   network,
+  pickDate,
   press,
   renderApp,
   screen,
@@ -27,13 +26,7 @@ const addAccount = async () =>
 const customers = () =>
   backend.sql("select * from users where role = 'customer'");
 
-async function pickBirthDate(dob) {
-  await press('Date of birth');
-  act(() => device.pickDate(dob));
-  if (Platform.OS === 'ios') {
-    await press('Done');
-  }
-}
+const pickBirthDate = dob => pickDate('Date of birth', dob);
 
 async function giveBirthDate(dob) {
   await renderApp();
@@ -66,7 +59,7 @@ async function signIn(email, password) {
 const seeTabs = () => screen.findByLabelText('Profile');
 
 describe('the age gate', () => {
-  test('acceptance 1: a 20-year-old is blocked, and no account is created', async () => {
+  test('Acceptance check 1: a 20-year-old is blocked, and no account is created', async () => {
     await giveBirthDate('2006-06-01');
     await see('You must be 21 or older');
     await see('Are you a medical patient?');
@@ -92,10 +85,10 @@ describe('the age gate', () => {
 });
 
 describe('signing up', () => {
-  test('makes an unverified customer and signs them in', async () => {
+  test('makes an unverified customer, and leads to ID capture', async () => {
     await reachLastStep();
     await press('Create account');
-    await seeTabs();
+    await see('Front of your ID');
     expect(await customers()).toMatchObject([
       { email: DETAILS.email, dob: DETAILS.dob, verifyStatus: 'none' },
     ]);
@@ -156,6 +149,8 @@ describe('signing up', () => {
 });
 
 describe('signing in', () => {
+  afterEach(() => i18next.removeResourceBundle('en', 'messages'));
+
   test('ignores case and spaces in the email', async () => {
     await addAccount();
     await signIn('Sam@Example.com ', PASSWORD);
@@ -188,5 +183,34 @@ describe('signing in', () => {
     await type('New password', 'another long password');
     await press('Change password');
     await see('That code is wrong or has expired.');
+  });
+
+  test('a forgotten password is reset with a code from support, and the new one signs in', async () => {
+    const { user } = await addAccount();
+    await renderApp();
+    await press('Sign in');
+    await press('Forgot your password?');
+    await type('Email', DETAILS.email);
+    await press('I already have a code');
+    await type('Code', await backend.world.resetCodeFor(user));
+    await type('New password', 'another long password');
+    await press('Change password');
+    await see('Password changed. Sign in with the new one.');
+    await type('Email', DETAILS.email);
+    await type('Password', 'another long password');
+    await press('Sign in');
+    await seeTabs();
+  });
+
+  test('a field’s error and the server’s refusal take their words from i18next', async () => {
+    i18next.addResourceBundle('en', 'messages', {
+      'Enter your password.': 'Escribe tu contraseña.',
+      'That email and password do not match.': 'No coinciden.',
+    });
+    await signIn(DETAILS.email, '');
+    await see('Escribe tu contraseña.');
+    await type('Password', PASSWORD);
+    await press('Sign in');
+    await see('No coinciden.');
   });
 });

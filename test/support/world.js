@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   hashPassword,
   insertUser,
+  issueResetCode,
   presentUser,
   updateUser,
 } from '../../server/modules/accounts/index.js';
@@ -241,6 +242,7 @@ export function createWorld(server) {
       addPerson({ role: 'driver', legalName: 'Dana Brooks', ...fields }),
     addReviewer: fields =>
       addPerson({ role: 'reviewer', legalName: 'Rita Chen', ...fields }),
+    resetCodeFor: person => issueResetCode(context, person),
     addStoreKey: ({ id }) => world.signIn({ id, role: 'store' }),
 
     /** The body of a Confirm. `lines` is `[[product, qty], ...]`, and the slot is the next unless given. */

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { messageText } from '../../i18n/messageText';
 import Text from '../Text';
 
 /** The label above a control, and its error or hint below. */
@@ -8,7 +9,7 @@ const Field = ({ label, hint, error, style, children }) => (
     {children}
     {Boolean(error) && (
       <Text role="alert" variant="label" color="error">
-        {error}
+        {messageText(error)}
       </Text>
     )}
     {Boolean(hint) && !error && (

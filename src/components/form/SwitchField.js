@@ -1,4 +1,5 @@
 import { useController } from 'react-hook-form';
+import { messageText } from '../../i18n/messageText';
 import Text from '../Text';
 import SwitchRow from './SwitchRow';
 
@@ -9,7 +10,7 @@ const SwitchField = ({ control, name, rules, ...props }) => {
       <SwitchRow value={field.value} onChange={field.onChange} {...props} />
       {fieldState.error && (
         <Text role="alert" variant="label" color="error">
-          {fieldState.error.message}
+          {messageText(fieldState.error.message)}
         </Text>
       )}
     </>

@@ -3,6 +3,7 @@ import { Button, Notice, Row, confirm } from '../../components';
 import { paymentText } from '../../components/orders/Outcome';
 import { useOnline } from '../../hooks/connection';
 import { useOutbox } from '../../hooks/outbox';
+import { messageText } from '../../i18n/messageText';
 import { isWaiting } from '../../store/outbox';
 
 const summaryOf = (t, { code, report }) =>
@@ -26,7 +27,7 @@ const Rejected = ({ entry }) => {
     <Notice
       tone="error"
       title={t('driver.outbox.rejected')}
-      message={[summaryOf(t, entry), entry.message].join('\n')}
+      message={[summaryOf(t, entry), messageText(entry.message)].join('\n')}
     >
       <Row wrap>
         <Button

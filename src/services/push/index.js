@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
+import { messageText } from '../../i18n/messageText';
 import { describeDevice } from './deviceDetails';
 import * as tray from './tray';
 
@@ -50,7 +51,12 @@ export const PushService = {
     messageHandlers.forEach(handler => handler(notification));
     if (!notification.silent) {
       await succeeds(
-        tray.show({ ...notification, id: `message-${notification.id}` }),
+        tray.show({
+          ...notification,
+          id: `message-${notification.id}`,
+          title: messageText(notification.title),
+          body: messageText(notification.body),
+        }),
       );
     }
   },

@@ -14,6 +14,7 @@ import {
   toast,
 } from '../../../components';
 import { useDecide } from '../../../hooks/documentReview';
+import { errorText } from '../../../i18n/errorText';
 import Blockers from './Blockers';
 import ReasonSheet from './ReasonSheet';
 
@@ -108,7 +109,7 @@ const DecisionScreen = ({ kind, id, query, form, mayApprove, children }) => {
               title={t('reviewer.review.settled.title')}
               message={
                 lostRace
-                  ? lostRace.message
+                  ? errorText(lostRace)
                   : t(`reviewer.review.settled.${entry.status}`)
               }
               action={{
