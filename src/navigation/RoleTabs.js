@@ -10,7 +10,7 @@ const PROFILE_TAB = { name: 'ProfileTab', root: 'Profile', icon: 'account' };
 /** A role's `tabs` ({ name, root, icon, useCount }) and Profile. Each tab's stack holds all of its `screens`. */
 const RoleTabs = ({ tabs, screens }) => {
   const allScreens = { ...screens, ...accountScreens };
-  const allTabs = [...tabs, PROFILE_TAB].filter(tab => tab.root in allScreens);
+  const allTabs = [...tabs, PROFILE_TAB];
   const drawTabBar = props => <TabBar tabs={allTabs} {...props} />;
   return (
     <Tabs.Navigator screenOptions={OWN_HEADERS} tabBar={drawTabBar}>
