@@ -5,6 +5,7 @@ import {
   control,
   openTab,
   press,
+  recordPushes,
   see,
   seeNo,
   startBrowser,
@@ -17,17 +18,6 @@ import { barcodePhoto, idBack } from '../support/idImages.js';
 
 const openJob = (page, { code }) => press(page, new RegExp(code));
 const storedIn = page => page.evaluate(() => JSON.stringify(localStorage));
-
-// Headless Chromium has no tray to look at.
-function recordPushes() {
-  window.pushes = [];
-  window.Notification = class {
-    static permission = 'granted';
-    constructor(title) {
-      window.pushes.push(title);
-    }
-  };
-}
 
 // As on a keypad: the slashes come by themselves, and so does the next field.
 async function typeId(page, dobDigits) {
@@ -102,7 +92,7 @@ test('Acceptance check 9: an ID aged 20 is refused, and the customer gets a push
 
   await press(page, 'Yes, refuse the delivery');
   await customer.waitForFunction(() =>
-    window.pushes.includes('Delivery refused'),
+    window.pushes.some(({ title }) => title === 'Delivery refused'),
   );
   await see(page, 'Not handed over');
   await checkScreen(page, 'driver-refused');

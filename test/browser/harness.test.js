@@ -30,3 +30,11 @@ test('a console error is a problem that fails the test', async t => {
   await page.evaluate(() => console.error('Broken'));
   expect(problems.splice(0)).toEqual(['Console: Broken']);
 });
+
+test('a birth date in the log fails the test as it ends', async () => {
+  let end;
+  const { server } = await startBrowser({ after: step => (end = step) });
+  const { dob } = await server.world.addCustomer();
+  server.context.log.info({ dob });
+  await expect(end()).rejects.toThrow(`The log holds ${dob}`);
+});

@@ -19,9 +19,8 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { chromium } from 'playwright-core';
 import { PHONE } from './browserChecks.js';
-import { watchForLeaks } from './leaks.js';
+import { startWatchedServer } from './leaks.js';
 import { savedCart } from './savedCart.js';
-import { startServer } from './server.js';
 
 export { checkScreen, PHONE, SMALL_PHONE } from './browserChecks.js';
 
@@ -94,19 +93,12 @@ function watchForProblems(context, origin, problems) {
 }
 
 export async function startBrowser(t, serverOptions) {
-  const leaks = watchForLeaks();
-  const server = await startServer(null, {
-    ...serverOptions,
-    extend(app) {
-      leaks.extend(app);
-      serverOptions?.extend?.(app);
-    },
-  });
+  const server = await startWatchedServer(serverOptions);
   const problems = [];
   let browser;
   t.after(async () => {
     await browser?.close();
-    problems.push(...(await leaks.find(server).finally(server.close)));
+    problems.push(...(await server.findLeaks().finally(server.close)));
     expect(problems).toEqual([]);
   });
   browser = await launchChromium();
@@ -167,3 +159,16 @@ export async function uploadPhoto(page, name, buffer) {
 /** Resolves once the app can start again with no network. */
 export const waitUntilInstalled = page =>
   page.waitForFunction(() => navigator.serviceWorker.controller);
+
+/** For `page.evaluate`. Headless Chromium has no tray, so notifications collect in `window.pushes`. */
+export function recordPushes() {
+  window.pushes = [];
+  window.Notification = class {
+    static permission = 'granted';
+    constructor(title) {
+      this.title = title;
+      window.pushes.push(this);
+    }
+    close() {}
+  };
+}
