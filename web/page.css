@@ -18,12 +18,6 @@
   src: url('../src/assets/fonts/PlusJakartaSans-ExtraBold.ttf');
 }
 
-@font-face {
-  font-family: MaterialDesignIcons;
-  font-display: block;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
-
 html,
 body {
   height: 100%;

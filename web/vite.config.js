@@ -1,13 +1,15 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { iconsPlugin } from './iconsPlugin.js';
+import { laterScreensPlugin } from './laterScreensPlugin.js';
 import { shellPlugin } from './shellPlugin.js';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
 export default defineConfig({
   root: here('.'),
-  plugins: [shellPlugin()],
+  plugins: [iconsPlugin(), laterScreensPlugin(), shellPlugin()],
   define: { global: 'globalThis', __DEV__: 'false', 'process.env': '{}' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -18,10 +20,16 @@ export default defineConfig({
     emptyOutDir: true,
     // Nothing is inlined, so that a strict Content-Security-Policy holds.
     assetsInlineLimit: 0,
-    chunkSizeWarningLimit: 1500,
+    chunkSizeWarningLimit: 1300,
     reportCompressedSize: false,
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
+      // So a part of the kit loads with the first screen that uses it.
+      treeshake: {
+        moduleSideEffects: [
+          { test: /\/src\/components\//, sideEffects: false },
+        ],
+      },
       // "use client" matters only to server components.
       onLog: (level, log, print) =>
         log.code !== 'MODULE_LEVEL_DIRECTIVE' && print(level, log),

@@ -14,6 +14,7 @@ export async function webApp(app, { webDir }) {
       directives: {
         defaultSrc: ["'self'"],
         connectSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
         imgSrc: ["'self'", 'data:', 'blob:'],
         // react-native-web writes its styles into the page.
         styleSrc: ["'self'", "'unsafe-inline'"],

@@ -24,14 +24,15 @@ function createData() {
   return {
     ...services,
     store,
-    start() {
+    async start() {
       stops.unshift(
         watchConnectivity(),
         services.offlineCache.start(),
         // A sleeping app runs no timers, and may be killed without notice.
         focusManager.subscribe(isAwake => isAwake || store.dispatch(saveNow())),
       );
-      return store.dispatch(resumeSession());
+      await store.dispatch(resumeSession());
+      await services.offlineCache.restoreFirstScreen();
     },
     stop: () => stops.forEach(stop => stop()),
   };

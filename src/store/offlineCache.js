@@ -64,7 +64,14 @@ export function createOfflineCache(store, queryClient) {
       return;
     }
     const text = JSON.stringify(firstPages(data));
-    store.dispatch(answerKept({ hash, bytes: bytesOf(text), fetchedAt }));
+    store.dispatch(
+      answerKept({
+        hash,
+        bytes: bytesOf(text),
+        fetchedAt,
+        atStart: query.meta.atStart,
+      }),
+    );
     if (entryOf(query)) {
       await storage.setItem(PREFIX + hash, text);
       onDisk.set(query, data);
@@ -115,6 +122,17 @@ export function createOfflineCache(store, queryClient) {
     }
   }
 
+  /** Reads the answers marked `atStart`, so that the first screen is drawn once, and whole. */
+  function restoreFirstScreen() {
+    for (const entry of index().filter(({ atStart }) => atStart)) {
+      const query = queries.build(queryClient, {
+        queryKey: JSON.parse(entry.hash),
+      });
+      enqueue(() => restore(query, entry));
+    }
+    return work;
+  }
+
   const flush = () => saveAll(due, dueAtFlush);
 
   /** Call once the saved state has loaded. Returns a function that stops. */
@@ -136,5 +154,5 @@ export function createOfflineCache(store, queryClient) {
     return () => stops.forEach(stop => stop());
   }
 
-  return { start, flush };
+  return { start, restoreFirstScreen, flush };
 }

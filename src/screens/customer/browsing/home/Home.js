@@ -110,7 +110,7 @@ const Home = ({ route, navigation }) => {
             ? withBuyAgain(shown)
             : shown,
         renderItem: drawRow,
-        initialNumToRender: 5,
+        initialNumToRender: 3,
         ListEmptyComponent: (
           <QueryState query={{ ...query, data: listed }}>
             <EmptyState icon="storefront-outline" {...emptiness} />

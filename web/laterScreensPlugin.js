@@ -1,0 +1,26 @@
+import { fileURLToPath } from 'node:url';
+
+// On a phone, Metro evaluates a module at its first use. This does the like for the browser.
+const AREA_LIST =
+  /\/src\/screens\/(customer\/\w+|account|onboarding)\/screens\.js$/;
+const SCREEN_IMPORT = /^import (\w+) from .+$/gm;
+const FIRST_SCREENS = ['AgeGate', 'Home'];
+const LOADER = fileURLToPath(new URL('laterScreen.js', import.meta.url));
+
+/** Rewrites each area's list so that only the first screens are in the first download. */
+export const laterScreensPlugin = () => ({
+  name: 'later-screens',
+  transform(code, id) {
+    if (!AREA_LIST.test(id)) {
+      return null;
+    }
+    const deferred = code.replace(SCREEN_IMPORT, (line, name) =>
+      FIRST_SCREENS.includes(name)
+        ? line
+        : `const ${name} = laterScreen(loadArea, '${name}');`,
+    );
+    return `import { laterScreen } from ${JSON.stringify(LOADER)};
+      const loadArea = () => import('./screens.js?whole');
+      ${deferred}`;
+  },
+});
