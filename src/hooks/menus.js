@@ -1,10 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { isMenuOld } from '../../rules/freshness.js';
 import { followMenu, menuQuery } from '../api/menus';
 import { useNow } from './clock';
 import { useOnline } from './connection';
 
-const STALE_AFTER_MS = 30 * 60_000;
 // A feed that changes nothing pushes nothing, yet it renews `refreshedAt`.
 const FEED_INTERVAL_MS = 5 * 60_000;
 // Long enough for an ordinary join, so that no warning flashes on opening.
@@ -51,7 +51,7 @@ export function useMenu(dispensaryId) {
   const isCutOff = useIsCutOff(dispensaryId);
   const isOnline = useOnline();
   const now = useNow();
-  const isOld = now - Date.parse(menu.data?.refreshedAt) > STALE_AFTER_MS;
+  const isOld = isMenuOld(Date.parse(menu.data?.refreshedAt), now);
   return {
     ...menu,
     mayBeStale: Boolean(menu.data) && (isOld || isCutOff || !isOnline),

@@ -110,6 +110,15 @@ test('Acceptance check 6: a product at three stores compares as three rows, chea
   await see('1 in your cart');
 });
 
+test('Compare marks the store whose menu is more than 30 minutes old', async () => {
+  await backend.world.addStore({ name: 'Oak Lane', menu: [{}] });
+  await backend.clock.advance(31 * 60_000);
+  await openProduct({});
+  await press(/Compare prices/);
+  await findControl('Add to cart from Oak Lane');
+  expect(screen.getAllByText('Stock may be out of date')).toHaveLength(1);
+});
+
 test('a medical-only product tells a customer how to add a card', async () => {
   await openProduct({ menu_type: 'medical' });
   await findControl('Add a medical card');

@@ -37,6 +37,7 @@ const menuSchema = listOf(productSchema).extend({
 });
 
 const offerSchema = productSchema.extend({
+  mayBeStale: z.boolean().describe('Its menu is more than 30 minutes old.'),
   unitPriceCents: z.int().nullable(),
   unit: z.enum(['g', '10 mg']).nullable(),
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isMenuOld } from '../../../rules/freshness.js';
 import { isLicensedOn } from '../../../rules/licensing.js';
 import { offersFor, unitPriceOf } from '../../../rules/offers.js';
 import { findStore } from '../../modules/dispensaries/index.js';
@@ -75,6 +76,10 @@ export async function listOffers(context, productId) {
     offersFor(viewed, listings).map(product => ({
       ...product,
       ...unitPriceOf(product),
+      mayBeStale: isMenuOld(
+        storeOf(product).menuRefreshedAt,
+        context.clock.now(),
+      ),
     })),
   );
 }

@@ -1,12 +1,12 @@
 import { z } from 'zod';
+import { isMenuOld } from '../../../rules/freshness.js';
 import { isLicensedOn } from '../../../rules/licensing.js';
 import { instant } from '../../../rules/schemas/common.js';
 import { listStores } from '../../modules/dispensaries/index.js';
 import { isFeedFile } from '../../modules/dispensaries/storeCells.js';
 import { feedRecords } from '../../modules/menus/feeds.js';
-import { isoOf, MINUTE } from '../../platform/clock.js';
+import { isoOf } from '../../platform/clock.js';
 
-const STALE_AFTER_MS = 30 * MINUTE;
 const WORST_FIRST = ['failing', 'stale', 'waiting', 'ok', 'none'];
 
 export const feedSchema = z.strictObject({
@@ -41,7 +41,7 @@ function statusOf({ lastSuccessAt, lastErrorAt }, isStale) {
 function presentFeed(store, record, clock) {
   const labelOf = ms => (ms ? clock.labelOf(ms) : null);
   const { feedUrl, menuRefreshedAt } = store;
-  const isStale = clock.now() - (menuRefreshedAt ?? 0) > STALE_AFTER_MS;
+  const isStale = isMenuOld(menuRefreshedAt ?? 0, clock.now());
   return {
     dispensaryId: store.id,
     dispensaryName: store.name,

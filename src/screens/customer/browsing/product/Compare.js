@@ -25,6 +25,7 @@ import { joinFacts, sizeText } from '../../shared/productText';
 import { stockMark } from '../../shared/stockMark';
 import { storeOf, useAddToCart } from '../../shared/useAddToCart';
 import DeliveryLine from '../DeliveryLine';
+import StaleNotice from '../StaleNotice';
 import { useDeliveryOf } from './useDeliveryOf';
 
 const Offer = ({ offer, delivery, canAdd, onPress }) => {
@@ -60,6 +61,7 @@ const Offer = ({ offer, delivery, canAdd, onPress }) => {
         </Row>
         {delivery && <DeliveryLine delivery={delivery} />}
       </Touchable>
+      {(offer.mayBeStale || !isOnline) && <StaleNotice />}
       <Row spread wrap>
         <Row wrap gap={space.xs} style={styles.marks}>
           <Pill {...stockMark(offer)} />

@@ -1,0 +1,5 @@
+const STALE_AFTER_MS = 30 * 60_000;
+
+/** Whether a menu's stock may be out of date by its age alone. Instants are epoch ms. */
+export const isMenuOld = (refreshedAt, now) =>
+  now - refreshedAt > STALE_AFTER_MS;
