@@ -5,7 +5,7 @@ export default {
   dob: 'Date of birth',
   signIn: 'Sign in',
   ageGate: {
-    headline: 'Your dispensary,\nat your door.',
+    headline: 'Your dispensary\nat your door.',
     pitch:
       'Live menus from licensed stores. Pick an hour, and pay when it arrives.',
     question: 'First, when were you born?',

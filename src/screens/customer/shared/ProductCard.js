@@ -100,7 +100,7 @@ const ProductCard = ({
           />
         </View>
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={3}>
             {name}
           </Text>
           {Boolean(brand) && (

@@ -11,6 +11,9 @@ export const strainText = ({ strainType }) =>
     ? i18next.t(`common.strain.${strainType}`)
     : null;
 
+// Stores list a gummy as "0.18% THC", which says nothing of its dose.
+const DOSED_IN_MG = ['edible', 'beverage', 'topical'];
+
 /** "22%" or "100 mg" of 'thc' or 'cbd'. A doubtful dose is never shown. */
 export function amountText(product, compound) {
   const percent = product[`${compound}Pct`];
@@ -18,8 +21,9 @@ export function amountText(product, compound) {
   if (product.checkLabel || !(percent || mg)) {
     return null;
   }
-  return i18next.t(percent ? 'browsing.amount.percent' : 'browsing.amount.mg', {
-    amount: Number((percent || mg).toFixed(2)),
+  const isInMg = mg && (!percent || DOSED_IN_MG.includes(product.category));
+  return i18next.t(isInMg ? 'browsing.amount.mg' : 'browsing.amount.percent', {
+    amount: Number((isInMg ? mg : percent).toFixed(2)),
   });
 }
 

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { formatCents, formatGrams } from '../../../../../rules/money.js';
 import { Card, Divider, Notice, Pill, Row, Text } from '../../../../components';
 import { radius, space, usePalette } from '../../../../theme';
-import { amountText, sizeText, strainText } from '../../shared/productText';
+import {
+  amountText,
+  potencyText,
+  sizeText,
+  strainText,
+} from '../../shared/productText';
 import { stockMark } from '../../shared/stockMark';
 
 const Figure = ({ label, value }) => {
@@ -22,7 +27,9 @@ const ProductFacts = ({ product }) => {
   const { t } = useTranslation();
   const figures = {
     strain: strainText(product),
-    thc: amountText(product, 'thc'),
+    thc: potencyText(product)
+      ? amountText(product, 'thc')
+      : t('browsing.product.notListed'),
     cbd: amountText(product, 'cbd'),
     size: sizeText(product),
   };

@@ -131,7 +131,9 @@ const Menu = ({ store, navigation }) => {
             <EmptyState
               icon="book-open-blank-variant-outline"
               title={t('browsing.store.noMenu')}
-              message={t('browsing.store.noMenuMessage')}
+              message={t('browsing.store.noMenuMessage', {
+                context: store.phone ? 'phone' : undefined,
+              })}
             />
           </QueryState>
         ),
