@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, usePalette } from '../theme';
 import Gradient from './Gradient';
@@ -8,19 +8,12 @@ const HeaderGround = ({ style, children }) => {
   const palette = usePalette();
   const { top } = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.ground,
-        { paddingTop: top + space.lg, backgroundColor: palette.headerFrom },
-        style,
-      ]}
+    <Gradient
+      colors={[palette.headerFrom, palette.headerTo]}
+      style={[styles.ground, { paddingTop: top + space.lg }, style]}
     >
-      <Gradient
-        colors={[palette.headerFrom, palette.headerTo]}
-        style={StyleSheet.absoluteFill}
-      />
       {children}
-    </View>
+    </Gradient>
   );
 };
 

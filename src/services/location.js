@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { avoidSecondPrompt } from './locationPrompt';
 
 const PERMISSION_DENIED = 1;
 
@@ -6,8 +7,9 @@ const PERMISSION_DENIED = 1;
  * Asks for permission when needed. Resolves to `{ status: 'found', lat, lng }`,
  * or to a `status` alone: 'denied' or 'failed'.
  */
-export const currentPosition = () =>
-  new Promise(resolve => {
+export async function currentPosition() {
+  await avoidSecondPrompt();
+  return new Promise(resolve => {
     Geolocation.getCurrentPosition(
       ({ coords }) =>
         resolve({
@@ -20,3 +22,4 @@ export const currentPosition = () =>
       { enableHighAccuracy: false, timeout: 10_000, maximumAge: 300_000 },
     );
   });
+}

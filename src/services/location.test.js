@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { device } from '../../test/support/device';
 import { currentPosition } from './location';
 
@@ -12,4 +13,10 @@ test('a position, no fix and a refusal are told apart', async () => {
   expect(await currentPosition()).toEqual({ status: 'failed' });
   device.permissions.location = 'denied';
   expect(await currentPosition()).toEqual({ status: 'denied' });
+});
+
+test('on Android, a location once allowed is not asked for again', async () => {
+  await currentPosition();
+  expect(await currentPosition()).toMatchObject({ status: 'found' });
+  expect(device.skipsLocationPrompt).toBe(Platform.OS === 'android');
 });

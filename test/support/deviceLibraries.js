@@ -69,8 +69,13 @@ const netInfoCalls = {
 export const netInfo = withDefault(netInfoCalls, netInfoCalls);
 
 export const permissions = {
-  PERMISSIONS: { IOS: { CAMERA: 'camera' }, ANDROID: { CAMERA: 'camera' } },
+  PERMISSIONS: {
+    IOS: { CAMERA: 'camera' },
+    ANDROID: { CAMERA: 'camera', ACCESS_COARSE_LOCATION: 'location' },
+  },
   RESULTS: { GRANTED: 'granted', UNAVAILABLE: 'unavailable' },
+  check: async name =>
+    phone.prompts.includes(name) ? phone.permissions[name] : 'denied',
   request: async name => (prompt(name) ? 'granted' : 'blocked'),
 };
 
@@ -92,8 +97,11 @@ export const imagePicker = {
 };
 
 export const geolocation = withDefault({
+  setRNConfiguration: ({ skipPermissionRequests }) => {
+    phone.skipsLocationPrompt = skipPermissionRequests;
+  },
   getCurrentPosition: (found, failed) => {
-    if (!prompt('location')) {
+    if (!phone.skipsLocationPrompt && !prompt('location')) {
       failed({ code: 1 });
     } else if (!phone.position) {
       failed({ code: 3 });

@@ -6,6 +6,7 @@ export const freshPhone = () => ({
     notifications: 'granted',
   },
   prompts: [],
+  skipsLocationPrompt: false,
   nextPhotos: [],
   cameraLaunches: [],
   files: new Map(),

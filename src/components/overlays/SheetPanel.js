@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 import { COLUMN_WIDTH, radius, space, usePalette } from '../../theme';
 import IconButton from '../IconButton';
@@ -24,6 +24,8 @@ const SheetPanel = ({ visible, title, footer, onHidden, children }) => {
 
   useEffect(() => {
     if (visible) {
+      // The library only hears of a keyboard that opens after it.
+      Keyboard.dismiss();
       sheet.current.show();
     } else {
       sheet.current.hide();
