@@ -7,6 +7,12 @@ const TIMEOUT_MS = 15_000;
 /** Calls resolve with the response's body, and reject with an ApiError. */
 export const api = axios.create({ baseURL: apiUrl, timeout: TIMEOUT_MS });
 
+/** A query function that GETs `path`, and is called off with its query. */
+export const reading =
+  (path, params) =>
+  ({ signal }) =>
+    api.get(path, { params, signal });
+
 let session = null;
 const unansweredListeners = new Set();
 

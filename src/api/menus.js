@@ -1,7 +1,7 @@
 import { api } from './client';
 import { listenTo } from './socket';
 
-export const menuTopic = dispensaryId => `menus:${dispensaryId}`;
+const menuTopic = dispensaryId => `menus:${dispensaryId}`;
 
 /** Replaces one product's object, and returns the same menu if nothing is new. */
 export function withStockUpdate(menu, update) {

@@ -1,5 +1,5 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
-import { api } from './client';
+import { api, reading } from './client';
 
 const RETRY_DELAY_MS = 300;
 const HEALTH_INTERVAL_MS = 5 * 60_000;
@@ -39,5 +39,5 @@ export const healthQuery = {
 
 export const meQuery = {
   queryKey: ['me'],
-  queryFn: ({ signal }) => api.get('/me', { signal }),
+  queryFn: reading('/me'),
 };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { fonts, radius, space, usePalette } from '../theme';
+import { radius, space, typedText, usePalette } from '../theme';
 import Icon from './Icon';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -78,13 +78,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   prompt: { flex: 1 },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 50,
-    fontFamily: fonts.medium,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: typedText,
 });

@@ -4,22 +4,21 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { api } from '../api/client';
+import { api, reading } from '../api/client';
 import { addressChosen, selectPreferences } from '../store/preferences';
+import { useDebounced } from './debounced';
 
 const ADDRESSES_KEY = ['addresses'];
-const TYPING_PAUSE_MS = 200;
 const SHORTEST_SEARCH = 3;
 
 /** A query whose `data` is the saved addresses, the default first. */
 export const useAddresses = () =>
   useQuery({
     queryKey: ADDRESSES_KEY,
-    queryFn: ({ signal }) => api.get('/addresses', { signal }),
+    queryFn: reading('/addresses'),
     select: list => list.items,
-    meta: { keepOffline: true },
+    meta: { keepOffline: true, atStart: true },
   });
 
 /**
@@ -43,16 +42,11 @@ export function useDeliveryAddress() {
  */
 export function usePlaces(text, { areas = false } = {}) {
   const typed = text.trim();
-  const [q, setQ] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const q = useDebounced(typed);
 
   const query = useQuery({
     queryKey: ['places', q, areas],
-    queryFn: ({ signal }) =>
-      api.get('/places', { params: { q, areas }, signal }),
+    queryFn: reading('/places', { q, areas }),
     select: list => list.items,
     enabled: q.length >= SHORTEST_SEARCH,
     placeholderData: keepPreviousData,

@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { api } from '../api/client';
+import { api, reading } from '../api/client';
 import { useRefreshAccountData } from './notifications';
 
 export const useAllotment = () =>
   useQuery({
     queryKey: ['allotment'],
-    queryFn: ({ signal }) => api.get('/allotment', { signal }),
-    meta: { keepOffline: true },
+    queryFn: reading('/allotment'),
+    meta: { keepOffline: true, atStart: true },
   });
 
 /** Takes `{ date, flowerEquivG, note }`. */

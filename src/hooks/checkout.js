@@ -2,7 +2,7 @@ import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { isOpen } from '../../rules/statusMoves.js';
-import { api } from '../api/client';
+import { api, reading } from '../api/client';
 import { PushService } from '../services/push';
 import {
   confirmRefused,
@@ -22,11 +22,7 @@ const REFUSAL_STATUSES = [404, 409, 422];
 export const useSlots = storeId =>
   useQuery({
     queryKey: ['slots', storeId],
-    queryFn: ({ signal }) =>
-      api.get(`/dispensaries/${storeId}/slots`, {
-        params: { includeFull: true },
-        signal,
-      }),
+    queryFn: reading(`/dispensaries/${storeId}/slots`, { includeFull: true }),
     select: list => list.items,
     enabled: Boolean(storeId),
     refetchInterval: SLOTS_INTERVAL_MS,
@@ -135,7 +131,7 @@ export function useLostConfirm({ enabled, onReserved }) {
   const isAsking = enabled && Boolean(unanswered);
   const { data } = useQuery({
     queryKey: ['checkout', key],
-    queryFn: ({ signal }) => api.get(`/checkouts/${key}`, { signal }),
+    queryFn: reading(`/checkouts/${key}`),
     enabled: isAsking,
     gcTime: 0,
   });

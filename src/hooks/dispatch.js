@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { api } from '../api/client';
+import { api, reading } from '../api/client';
 import { usePagedList } from './pagedList';
 
 const BOARD_REFRESH_MS = 5000;
@@ -10,11 +10,6 @@ const FEEDS_REFRESH_MS = 15_000;
 function useLive(refetchInterval) {
   return { refetchInterval, subscribed: useIsFocused() };
 }
-
-const reading =
-  path =>
-  ({ signal }) =>
-    api.get(path, { signal });
 
 export const useBoard = () =>
   usePagedList({

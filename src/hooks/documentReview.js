@@ -5,7 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { api } from '../api/client';
+import { api, reading } from '../api/client';
 import { usePagedList } from './pagedList';
 
 const PATHS = { id: '/id-submissions', card: '/medical-cards' };
@@ -22,7 +22,7 @@ export const useReviewQueue = (kind, { isLive }) =>
 export const useReviewedDocument = (kind, id) =>
   useQuery({
     queryKey: ['review', 'document', id],
-    queryFn: ({ signal }) => api.get(`${PATHS[kind]}/${id}`, { signal }),
+    queryFn: reading(`${PATHS[kind]}/${id}`),
     // A card holds its whole number, and each read of that is audited.
     refetchOnWindowFocus: false,
     gcTime: 0,

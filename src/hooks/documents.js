@@ -2,7 +2,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { documentStanding } from '../../rules/documentStanding.js';
-import { api } from '../api/client';
+import { api, reading } from '../api/client';
 import { isUnanswered } from '../api/errors';
 import { uploadPhotos } from '../api/uploads';
 import { useUser } from './account';
@@ -12,7 +12,7 @@ import { useRefreshAccountData } from './notifications';
 function useDocuments(path, options) {
   return useQuery({
     queryKey: ['documents', path],
-    queryFn: ({ signal }) => api.get(path, { signal }),
+    queryFn: reading(path),
     select: ({ items }) => ({
       isEmpty: items.length === 0,
       approved: items.find(({ status }) => status === 'approved'),

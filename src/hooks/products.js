@@ -3,7 +3,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { api } from '../api/client';
+import { reading } from '../api/client';
 import { useMenu } from './menus';
 import { usePagedList } from './pagedList';
 
@@ -17,7 +17,7 @@ const findIn = (menu, productId) =>
 export function useProduct(productId, dispensaryId) {
   const alone = useQuery({
     queryKey: ['product', productId],
-    queryFn: ({ signal }) => api.get(`/products/${productId}`, { signal }),
+    queryFn: reading(`/products/${productId}`),
   });
   const seen = useQueryClient()
     .getQueriesData({ queryKey: ['menu'] })
@@ -37,8 +37,7 @@ export function useProduct(productId, dispensaryId) {
 export const useOffers = productId =>
   useQuery({
     queryKey: ['offers', productId],
-    queryFn: ({ signal }) =>
-      api.get(`/products/${productId}/offers`, { signal }),
+    queryFn: reading(`/products/${productId}/offers`),
   });
 
 /** Takes the parameters of `GET /products`. The last results stay while the next load. */

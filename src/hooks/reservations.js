@@ -4,17 +4,13 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { api } from '../api/client';
+import { api, reading } from '../api/client';
 import { usePagedList } from './pagedList';
 
 const HISTORY = ['reservations', 'history'];
 const reservationKey = id => ['reservations', 'one', id];
 const KEPT = { keepOffline: true };
-
-const read =
-  (path, params) =>
-  ({ signal }) =>
-    api.get(path, { params, signal });
+const KEPT_FOR_HOME = { ...KEPT, atStart: true };
 
 /** The freshest copy that any history holds, so a listed receipt opens at once, and offline. */
 const listedCopy = (queryClient, id) =>
@@ -30,7 +26,7 @@ export function useReservation(id) {
   const queryClient = useQueryClient();
   return useQuery({
     queryKey: reservationKey(id),
-    queryFn: read(`/reservations/${id}`),
+    queryFn: reading(`/reservations/${id}`),
     initialData: () => listedCopy(queryClient, id),
     meta: KEPT,
   });
@@ -49,7 +45,7 @@ export function useHistory(filters = {}) {
     queryKey: HISTORY,
     path: '/reservations',
     params,
-    meta: isWhole ? KEPT : undefined,
+    meta: isWhole ? KEPT_FOR_HOME : undefined,
     placeholderData: keepPreviousData,
   });
 }
@@ -58,22 +54,22 @@ export function useHistory(filters = {}) {
 export const useOrderedStores = () =>
   useQuery({
     queryKey: ['reservations', 'stores'],
-    queryFn: read('/me/stores'),
+    queryFn: reading('/me/stores'),
   });
 
 /** `data` is `{ items, boughtProductKeys }`: the most-bought products in stock, and all that was bought. */
 export const useBuyAgain = () =>
   useQuery({
     queryKey: ['reservations', 'buyAgain'],
-    queryFn: read('/buy-again'),
-    meta: KEPT,
+    queryFn: reading('/buy-again'),
+    meta: KEPT_FOR_HOME,
   });
 
 /** An old order rebuilt from today's menu, at its own store or at `dispensaryId`. */
 export const useReorderPreview = (id, dispensaryId) =>
   useQuery({
     queryKey: ['reorder', id, dispensaryId],
-    queryFn: read(`/reservations/${id}/reorder`, { dispensaryId }),
+    queryFn: reading(`/reservations/${id}/reorder`, { dispensaryId }),
     // Yesterday's prices and slot must never be shown as today's.
     gcTime: 0,
   });

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { api } from '../api/client';
+import { reading } from '../api/client';
 
 // The next free slot moves with the clock and with other people's orders.
 const REFRESH_MS = 60_000;
@@ -8,9 +8,9 @@ const REFRESH_MS = 60_000;
 // No position is sent: it stays on the phone, and one saved list serves every address.
 const storesQuery = {
   queryKey: ['stores'],
-  queryFn: ({ signal }) => api.get('/dispensaries', { signal }),
+  queryFn: reading('/dispensaries'),
   staleTime: REFRESH_MS,
-  meta: { keepOffline: true },
+  meta: { keepOffline: true, atStart: true },
 };
 
 /** A query whose `data.items` is every licensed store, by name. */
@@ -30,7 +30,7 @@ export function useStore(id) {
 export const useStateProfile = () =>
   useQuery({
     queryKey: ['state'],
-    queryFn: ({ signal }) => api.get('/state', { signal }),
+    queryFn: reading('/state'),
     staleTime: Infinity,
     meta: { keepOffline: true },
   });

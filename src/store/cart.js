@@ -186,12 +186,14 @@ export const selectQuantity = (state, productId) =>
   lineOf(state.cart, productId)?.qty ?? 0;
 
 /** The `items` of a quote or a reservation. */
+export const itemsOf = lines =>
+  lines
+    .filter(line => line.qty > 0)
+    .map(({ product, qty }) => ({ productId: product.id, qty }));
+
 export const selectCartItems = createSelector(
   [state => state.cart.lines],
-  lines =>
-    lines
-      .filter(line => line.qty > 0)
-      .map(({ product, qty }) => ({ productId: product.id, qty })),
+  itemsOf,
 );
 
 export default slice.reducer;

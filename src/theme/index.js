@@ -4,6 +4,7 @@ export {
   fonts,
   radius,
   space,
+  typedText,
   typography,
 } from './metrics';
 export { PaletteProvider, usePalette } from './PaletteProvider';

@@ -22,6 +22,17 @@ export const fonts = {
   extraBold: 'PlusJakartaSans-ExtraBold',
 };
 
+/** What is typed in a field. Under 16 points, Safari on a phone zooms the page on focus. */
+export const typedText = {
+  flex: 1,
+  minWidth: 0,
+  minHeight: 50,
+  fontFamily: fonts.medium,
+  fontSize: 16,
+  outlineWidth: 0,
+  outlineStyle: 'solid',
+};
+
 const face = (fontFamily, fontSize, lineHeight, letterSpacing = 0) => ({
   fontFamily,
   fontSize,

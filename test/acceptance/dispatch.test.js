@@ -8,10 +8,9 @@ import {
   seeNo,
 } from '../support/app';
 import { addJob, MENU } from '../support/doorstep';
-import { openJob, sell } from '../support/driverActions';
+import { openJob, readJob, sell } from '../support/driverActions';
 
 const MINUTE = 60_000;
-const read = async ({ sam, path }) => (await backend.as(sam).get(path)).body;
 
 async function openDesk(tab = 'Dispatch') {
   await renderApp({ as: await backend.world.addReviewer() });
@@ -36,7 +35,7 @@ test('an order to an unlisted address is checked, accepted, assigned and reassig
   await press('Reassign');
   await press(/Eli Ward/);
   await seeNo('Choose the driver');
-  expect(await read(job)).toMatchObject({
+  expect(await readJob(job)).toMatchObject({
     status: 'confirmed',
     driverId: eli.id,
   });
@@ -59,7 +58,7 @@ test('flagged orders come first, and a decline carries its reason to the custome
   await press('The store ran out of stock');
   await press('Decline and tell the customer');
   await see('This order was cancelled');
-  expect((await read(short)).cancelReason).toBe('out_of_stock');
+  expect((await readJob(short)).cancelReason).toBe('out_of_stock');
   await press('Back');
   await see('1 active order');
 });
@@ -73,7 +72,7 @@ test('an order left at arrived is raised, and its outcome recorded', async () =>
   await press('Record the outcome');
   await sell();
   await see('Sale complete');
-  expect((await read(job)).timeline.at(-1)).toMatchObject({
+  expect((await readJob(job)).timeline.at(-1)).toMatchObject({
     status: 'completed',
     actor: 'reviewer',
   });
@@ -105,7 +104,7 @@ test.each([
     await see('Report settled');
     await seeNo('Dana Brooks reported a sale');
     await seeNo('Report settled');
-    expect((await read(job)).goods).toBe(goods);
+    expect((await readJob(job)).goods).toBe(goods);
   },
 );
 

@@ -13,9 +13,13 @@ import {
   waitFor,
 } from '../support/app';
 import { addJob } from '../support/doorstep';
-import { enterId, onDisk, openJob, sell } from '../support/driverActions';
-
-const read = async ({ sam, path }) => (await backend.as(sam).get(path)).body;
+import {
+  enterId,
+  onDisk,
+  openJob,
+  readJob,
+  sell,
+} from '../support/driverActions';
 
 async function atTheDoor(given) {
   const job = await addJob(backend.world, 'arrived', given);
@@ -58,7 +62,7 @@ test('a new job appears by itself, and goes from pick-up to a cash sale with cha
 
   await see('Sale complete');
   await see('$11.96');
-  expect(await read(job)).toMatchObject({
+  expect(await readJob(job)).toMatchObject({
     status: 'completed',
     collectedCents: 4804,
     payMethod: 'cash',
@@ -77,11 +81,11 @@ test('Acceptance check 9: an ID aged 20 is refused, and the customer gets a push
   await enterId({ dob: '01072006' });
   await see('Age 20: under 21');
   await see(/Born: Jan 7, 2006 \(age 20\)/);
-  expect((await read(job)).status).toBe('arrived');
+  expect((await readJob(job)).status).toBe('arrived');
   await press('Yes, refuse the delivery');
 
   await see('Not handed over');
-  expect(await read(job)).toMatchObject({
+  expect(await readJob(job)).toMatchObject({
     status: 'refused',
     refuseReason: 'under_age',
   });
@@ -101,10 +105,10 @@ test('a typo is read back and corrected, and the sale goes on', async () => {
   await seeNo('This ID does not match the account');
   await sell({}, 'Debit');
   await see('$48.04 collected by debit');
-  expect((await read(job)).status).toBe('completed');
+  expect((await readJob(job)).status).toBe('completed');
 });
 
-test('the barcode fills in the ID, and an unreadable one asks for typing', async () => {
+test('the barcode fills in the ID, an unreadable one asks for typing, and no photo stays', async () => {
   const { sam } = await atTheDoor();
   device.queuePhotos(
     await backend.images.barcodePhoto(null),
@@ -117,6 +121,7 @@ test('the barcode fills in the ID, and an unreadable one asks for typing', async
   expect(screen.getByLabelText('ID expires').props.value).toBe('02/03/2031');
   await press('Check ID');
   await see('The ID checks out');
+  expect(device.files.size).toBe(0);
 });
 
 test('a medical order needs its card checked, and another amount needs a reason', async () => {
@@ -136,7 +141,7 @@ test('a medical order needs its card checked, and another amount needs a reason'
   await type('Why the amount differs', 'Store discount');
   await press('Complete sale');
   await see('Sale complete');
-  expect(await read(job)).toMatchObject({
+  expect(await readJob(job)).toMatchObject({
     collectedCents: 3500,
     amountReason: 'Store discount',
   });
@@ -151,7 +156,7 @@ test('nobody home: the goods are listed to bring back, and return to stock once 
   await press('Nobody home');
   await press('Refuse delivery');
   await press('Back to jobs');
-  expect((await read(job)).refuseReason).toBe('nobody_home');
+  expect((await readJob(job)).refuseReason).toBe('nobody_home');
   expect(await stock()).toBe(9);
 
   await openTab('Returns');

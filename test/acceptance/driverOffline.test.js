@@ -13,7 +13,13 @@ import {
   waitFor,
 } from '../support/app';
 import { addJob } from '../support/doorstep';
-import { enterId, onDisk, openJob, sell } from '../support/driverActions';
+import {
+  enterId,
+  onDisk,
+  openJob,
+  readJob,
+  sell,
+} from '../support/driverActions';
 
 const PHOTO = 'data:image/jpeg';
 const REPORT = /door-reports/;
@@ -26,9 +32,8 @@ afterEach(() => {
 });
 
 const at = time => `2027-01-06T${time}:00-05:00`;
-const read = async ({ sam, path }) => (await backend.as(sam).get(path)).body;
 const statusBecomes = (job, status) =>
-  waitFor(async () => expect((await read(job)).status).toBe(status));
+  waitFor(async () => expect((await readJob(job)).status).toBe(status));
 const reports = () => backend.sql('select status from "doorReports"');
 
 /** Moves the phone's clock and the server's together. */
@@ -107,7 +112,7 @@ test('offline, a driver completes A at 18:05 and B at 18:20: each syncs once, wi
   await statusBecomes(b, 'completed');
   await seeNo(/waiting to be sent/);
 
-  const sales = await Promise.all([a, b].map(read));
+  const sales = await Promise.all([a, b].map(readJob));
   expect(
     sales.map(({ payMethod, collectedCents, timeline }) => [
       payMethod,
@@ -181,7 +186,7 @@ test('an order that expired while its driver was at the door with no signal is p
   await sellOffline(job);
   await passTime(5 * 60);
   await backend.runJobs();
-  expect((await read(job)).status).toBe('expired');
+  expect((await readJob(job)).status).toBe('expired');
   network.restore();
   await statusBecomes(job, 'completed');
   await seeNo(/waiting to be sent|Sent to a reviewer/);

@@ -249,6 +249,14 @@ describe('the store and the address', () => {
     await expectReserved({ dispensaryId: other.id });
   });
 
+  test('from an unlicensed store, Home opens on the stores that deliver', async () => {
+    await buyThenList([1]);
+    await world.changeStore(store, { licenseExpiresOn: '2027-01-06' });
+    await orderAgain();
+    await press('See stores that deliver', { nth: 0 });
+    await findControl('Delivers to me', { checked: true });
+  });
+
   test('another store’s cart is replaced only after asking', async () => {
     await buyThenList([1, 1], [HAZE]);
     await world.addStore({ name: 'Oak Lane', menu: [HAZE, FOG] });

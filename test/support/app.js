@@ -73,7 +73,7 @@ export const sleep = () => act(() => device.setAppState('background'));
 export const wake = () => act(() => device.setAppState('active'));
 
 /** Closes the app as a person does: to the background first. */
-export async function closeApp() {
+async function closeApp() {
   if (running) {
     running = null;
     sleep();

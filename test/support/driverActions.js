@@ -1,5 +1,5 @@
 // What a driver does at a door, in the app under Jest.
-import { device, press, type } from './app';
+import { backend, device, press, type } from './app';
 
 export const openJob = ({ code }) => press(new RegExp(code));
 
@@ -19,5 +19,9 @@ export async function sell(id, payMethod = 'Cash') {
   await press(payMethod);
   await press('Complete sale');
 }
+
+/** A job of `addJob`, as its customer gets it from the server. */
+export const readJob = async ({ sam, path }) =>
+  (await backend.as(sam).get(path)).body;
 
 export const onDisk = () => [...device.storage.values()].join('\n');

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { fonts, radius, space, usePalette } from '../../theme';
+import { radius, space, typedText, usePalette } from '../../theme';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Row from '../Row';
@@ -81,16 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     borderWidth: 1,
   },
-  // Under 16 points, Safari on a phone zooms the page when a field takes focus.
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: 50,
-    fontFamily: fonts.medium,
-    fontSize: 16,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: typedText,
   multiline: {
     minHeight: 112,
     paddingVertical: space.md,

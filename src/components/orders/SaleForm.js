@@ -1,14 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCents } from '../../../rules/money.js';
 import { REFUSAL_REASONS } from '../../../rules/statusMoves.js';
+import { useLeaveGuard } from '../../hooks/leaveGuard';
 import Card from '../Card';
 import FormError from '../form/FormError';
 import Header from '../Header';
 import KeyValue from '../KeyValue';
 import Notice from '../Notice';
-import { confirm } from '../overlays/dialogs';
 import Screen from '../Screen';
 import ActionPair from './ActionPair';
 import ReasonSheet from './ReasonSheet';
@@ -23,7 +22,6 @@ import { useSaleForm } from './sale/useSaleForm';
  */
 const SaleForm = ({ order, eyebrow, renderIntro, onOutcome }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { form, step, setStep, submit, today } = useSaleForm(order, onOutcome);
   const [isRefusing, setRefusing] = useState(false);
   const { control, formState } = form;
@@ -38,14 +36,11 @@ const SaleForm = ({ order, eyebrow, renderIntro, onOutcome }) => {
     }
   }, [cardError]);
 
-  usePreventRemove(formState.isDirty, async ({ data }) => {
-    const question = t('driver.sale.leave', { returnObjects: true });
-    if (isPaying) {
-      setStep('id');
-    } else if (await confirm({ ...question, destructive: true })) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useLeaveGuard(
+    formState.isDirty,
+    'driver.sale.leave',
+    isPaying && (() => setStep('id')),
+  );
 
   return (
     <Screen

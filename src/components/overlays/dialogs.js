@@ -1,3 +1,5 @@
+import i18next from 'i18next';
+
 let queue = [];
 let lastId = 0;
 const listeners = new Set();
@@ -15,6 +17,13 @@ const ask = dialog =>
 
 /** Asks `{ title, message, confirmLabel, cancelLabel, destructive }`. Resolves to true or false. */
 export const confirm = async dialog => (await ask(dialog)) === true;
+
+/** Asks the question at an i18n `key`, before something that cannot be undone. */
+export const confirmLoss = (key, values) =>
+  confirm({
+    ...i18next.t(key, { ...values, returnObjects: true }),
+    destructive: true,
+  });
 
 /** Offers `{ title, message, options: [{ value, label, description, icon }], value }`. Resolves to a value, or undefined. */
 export const choose = dialog => ask(dialog);

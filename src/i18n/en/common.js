@@ -12,6 +12,7 @@ export default {
   clearSearch: 'Clear search',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
+  slot: '{{dayLabel}}, {{timeLabel}}',
   withCount: '{{label}}, {{count}}',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',

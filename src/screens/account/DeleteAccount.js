@@ -9,7 +9,7 @@ import {
   ListRow,
   Screen,
   TextField,
-  confirm,
+  confirmLoss,
   showFailure,
   toast,
 } from '../../components';
@@ -30,8 +30,7 @@ const DeleteAccount = () => {
   });
 
   const submit = form.handleSubmit(async values => {
-    const question = t('account.deletion.confirm', { returnObjects: true });
-    if (await confirm({ ...question, destructive: true })) {
+    if (await confirmLoss('account.deletion.confirm')) {
       // This screen is gone by the time it succeeds, and mutate's callbacks with it.
       await deletion.mutateAsync(values).then(
         () => toast.success(t('account.deletion.done')),

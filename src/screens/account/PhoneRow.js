@@ -3,14 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { profileChangeSchema } from '../../../rules/schemas/accounts.js';
-import {
-  Button,
-  FormError,
-  ListRow,
-  Sheet,
-  TextField,
-  showFailure,
-} from '../../components';
+import { FormSheet, ListRow, TextField, showFailure } from '../../components';
 import { useUpdateMe } from '../../hooks/account';
 
 const PhoneRow = ({ phone }) => {
@@ -37,19 +30,14 @@ const PhoneRow = ({ phone }) => {
         subtitle={phone}
         onPress={() => setEditing(true)}
       />
-      <Sheet
+      <FormSheet
         visible={isEditing}
         title={t('account.phone.title')}
         onClose={close}
-        footer={
-          <Button
-            label={t('common.save')}
-            busy={update.isPending}
-            onPress={save}
-          />
-        }
+        control={form.control}
+        busy={update.isPending}
+        onSave={save}
       >
-        <FormError control={form.control} />
         <TextField
           control={form.control}
           name="phone"
@@ -58,7 +46,7 @@ const PhoneRow = ({ phone }) => {
           autoComplete="tel"
           onSubmitEditing={save}
         />
-      </Sheet>
+      </FormSheet>
     </>
   );
 };

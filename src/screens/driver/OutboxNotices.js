@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Row, confirm } from '../../components';
+import { Button, Notice, Row, confirmLoss } from '../../components';
 import { paymentText } from '../../components/orders/Outcome';
 import { useOnline } from '../../hooks/connection';
 import { useOutbox } from '../../hooks/outbox';
@@ -18,8 +18,7 @@ const Rejected = ({ entry }) => {
   const { t } = useTranslation();
   const { retry, dismiss } = useOutbox();
   async function askToRemove() {
-    const question = t('driver.outbox.remove', { returnObjects: true });
-    if (await confirm({ ...question, destructive: true })) {
+    if (await confirmLoss('driver.outbox.remove')) {
       dismiss(entry);
     }
   }

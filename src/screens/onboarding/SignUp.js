@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +9,11 @@ import {
   Header,
   ProgressSteps,
   Screen,
-  confirm,
   showFailure,
 } from '../../components';
 import { useSignUp } from '../../hooks/account';
 import { useHealth } from '../../hooks/connection';
+import { useLeaveGuard } from '../../hooks/leaveGuard';
 import { STEPS } from './SignUpSteps';
 
 const FIELD_BY_CODE = { email_taken: 'email' };
@@ -54,16 +53,11 @@ const SignUp = ({ navigation, route }) => {
   const { name, Fields, fields } = STEPS[index];
   const isLast = index === STEPS.length - 1;
 
-  // Every way of going back (the header, a swipe, Android's button) comes here.
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (index > 0) {
-      setIndex(index - 1);
-    } else if (
-      await confirm(t('onboarding.signUp.leave', { returnObjects: true }))
-    ) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useLeaveGuard(
+    form.formState.isDirty,
+    'onboarding.signUp.leave',
+    index > 0 && (() => setIndex(index - 1)),
+  );
 
   const onError = error => {
     if (error.code === 'under_age') {

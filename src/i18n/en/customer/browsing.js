@@ -68,7 +68,6 @@ export default {
     directions: 'Directions',
     call: 'Call',
     info: 'Store info',
-    callFailed: "This device can't place the call",
     gone: 'This store is no longer listed',
     goneMessage: 'Only stores with a current license appear here.',
     seeStores: 'See other stores',
@@ -198,9 +197,11 @@ export default {
     posted: 'Thanks for your review',
     notBought: 'Reviews come after a delivery',
     notBoughtMessage: 'You can review this once it has been delivered to you.',
-    discard: 'Discard your review?',
-    discardConfirm: 'Discard',
-    keepWriting: 'Keep writing',
+    discard: {
+      title: 'Discard your review?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep writing',
+    },
   },
   search: {
     title: 'Search',

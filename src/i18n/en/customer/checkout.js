@@ -167,7 +167,6 @@ export default {
     calendar: 'Choose from a calendar',
     date: 'Delivery date',
     full: '{{timeLabel}} · Full',
-    when: '{{dayLabel}}, {{timeLabel}}',
     zone: '{{day}} · {{state}} time',
     none: 'This store has no delivery times in the next seven days.',
     noneThatDay: 'No deliveries on that day. Pick another.',

@@ -1,5 +1,4 @@
 export default {
-  slot: '{{dayLabel}}, {{timeLabel}}',
   browse: 'Browse stores',
   buyAgain: 'Buy again',
   program: { adultUse: 'Adult use', medical: 'Medical' },
@@ -75,7 +74,6 @@ export default {
     review: 'Write a review',
     reviewOf: 'Write a review of {{name}}',
     call: 'Call {{name}}',
-    dial: "The store's number is {{phone}}",
   },
   receipt: {
     slot: 'Delivery time',

@@ -1,9 +1,8 @@
+import { elapsedSince } from '../../../../rules/elapsed.js';
 import { daysUntil, openState } from '../../../../rules/openState.js';
 import { KM_PER_MILE } from '../../../components/map/geometry';
 import i18next from '../../../i18n';
 import { joinFacts } from '../shared/productText';
-
-const MINUTE_MS = 60_000;
 
 export const milesText = km =>
   i18next.t('browsing.miles', { miles: (km / KM_PER_MILE).toFixed(1) });
@@ -67,11 +66,6 @@ export function freshnessText(refreshedAt, now) {
   if (!refreshedAt) {
     return i18next.t('browsing.info.fresh.never');
   }
-  const minutes = Math.floor((now - Date.parse(refreshedAt)) / MINUTE_MS);
-  const [unit, count] = [
-    ['days', Math.floor(minutes / (24 * 60))],
-    ['hours', Math.floor(minutes / 60)],
-    ['minutes', minutes],
-  ].find(([, whole]) => whole >= 1) ?? ['now'];
+  const { unit = 'now', count } = elapsedSince(refreshedAt, now) ?? {};
   return i18next.t(`browsing.info.fresh.${unit}`, { count });
 }

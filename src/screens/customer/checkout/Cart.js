@@ -1,11 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { Button, Header, Notice, Screen, confirm } from '../../../components';
+import { useDispatch } from 'react-redux';
+import {
+  Button,
+  Header,
+  Notice,
+  Screen,
+  confirmLoss,
+} from '../../../components';
+import { useCartCount } from '../../../hooks/cart';
 import { useLostConfirm } from '../../../hooks/checkout';
 import { useOnline } from '../../../hooks/connection';
-import { cartCleared, selectCartCount } from '../../../store/cart';
+import { cartCleared } from '../../../store/cart';
 import { space } from '../../../theme';
 import ProblemNotices from '../shared/ProblemNotices';
 import ProgramNotice from '../shared/ProgramNotice';
@@ -28,7 +35,7 @@ const Cart = ({ navigation }) => {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const isOnline = useOnline();
-  const count = useSelector(selectCartCount);
+  const count = useCartCount();
   const { cart, lines, quote, bill, mayBeStale, fixes } = useCartQuote();
   const { dispensaryId } = cart;
   useLostConfirm({
@@ -45,8 +52,7 @@ const Cart = ({ navigation }) => {
   }
 
   const clear = async () => {
-    const question = t('checkout.cart.clearQuestion', { returnObjects: true });
-    if (await confirm({ ...question, destructive: true })) {
+    if (await confirmLoss('checkout.cart.clearQuestion')) {
       dispatch(cartCleared());
     }
   };

@@ -46,7 +46,7 @@ const Details = ({ reservation }) => {
       </Card>
       <ListRow
         icon="clock-outline"
-        title={t('checkout.slots.when', slot)}
+        title={t('common.slot', slot)}
         subtitle={addressLine(address)}
       />
       <ListRow

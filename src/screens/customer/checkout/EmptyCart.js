@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components';
+import { showStores } from '../shared/tabs';
 
 const EmptyCart = () => {
   const { t } = useTranslation();
@@ -12,8 +13,7 @@ const EmptyCart = () => {
       message={t('checkout.cart.emptyMessage')}
       action={{
         label: t('checkout.cart.browse'),
-        onPress: () =>
-          navigation.navigate('HomeTab', { screen: 'Home', pop: true }),
+        onPress: () => showStores(navigation),
       }}
     />
   );

@@ -57,7 +57,7 @@ const Schedule = ({ navigation }) => {
   const addAddress = () =>
     navigation.navigate('AddressForm', { deliverThere: true });
   const slotText = order.slot
-    ? t('checkout.slots.when', order.slot)
+    ? t('common.slot', order.slot)
     : t('checkout.schedule.needsSlot');
 
   return (

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +7,13 @@ import {
   addressDetailsSchema,
   unlistedAddressSchema,
 } from '../../../../rules/schemas/addresses.js';
-import { confirm, showFailure, toast } from '../../../components';
+import { confirmLoss, showFailure, toast } from '../../../components';
 import {
   useDeleteAddress,
   useDeliveryAddress,
   useSaveAddress,
 } from '../../../hooks/addresses';
+import { useLeaveGuard } from '../../../hooks/leaveGuard';
 
 const typedAddressSchema = addressDetailsSchema.extend(
   unlistedAddressSchema.shape,
@@ -46,18 +47,12 @@ export function useAddressForm({
       isDefault: false,
     },
   });
-  const ask = name =>
-    confirm({
-      ...t(`checkout.address.${name}`, { returnObjects: true }),
-      destructive: true,
-    });
 
   const isDone = saving.isSuccess || deletion.isSuccess;
-  usePreventRemove(form.formState.isDirty && !isDone, async ({ data }) => {
-    if (await ask('discardQuestion')) {
-      navigation.dispatch(data.action);
-    }
-  });
+  useLeaveGuard(
+    form.formState.isDirty && !isDone,
+    'checkout.address.discardQuestion',
+  );
   useEffect(() => {
     if (isDone) {
       navigation.goBack();
@@ -84,7 +79,7 @@ export function useAddressForm({
   );
 
   async function remove() {
-    if (await ask('deleteQuestion')) {
+    if (await confirmLoss('checkout.address.deleteQuestion')) {
       await deletion.mutateAsync(saved.id).then(
         () => toast.success(t('checkout.address.deleted')),
         error => showFailure(form, error),

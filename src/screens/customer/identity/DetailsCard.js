@@ -8,12 +8,11 @@ import {
   Button,
   CalendarField,
   Card,
-  FormError,
+  FormSheet,
   KeyValue,
-  Sheet,
-  showFailure,
   Text,
   TextField,
+  showFailure,
 } from '../../../components';
 import { useHealth } from '../../../hooks/connection';
 
@@ -57,19 +56,14 @@ const DetailsCard = ({ details, disabled, onSave, onNewId }) => {
         disabled={disabled}
         onPress={onNewId ?? (() => setEditing(true))}
       />
-      <Sheet
+      <FormSheet
         visible={isEditing}
         title={t('identity.details.title')}
         onClose={close}
-        footer={
-          <Button
-            label={t('common.save')}
-            busy={form.formState.isSubmitting}
-            onPress={save}
-          />
-        }
+        control={form.control}
+        busy={form.formState.isSubmitting}
+        onSave={save}
       >
-        <FormError control={form.control} />
         <TextField
           control={form.control}
           name="legalName"
@@ -84,7 +78,7 @@ const DetailsCard = ({ details, disabled, onSave, onNewId }) => {
           label={t('identity.details.dob')}
           max={today}
         />
-      </Sheet>
+      </FormSheet>
     </Card>
   );
 };

@@ -8,10 +8,9 @@ import { typedNumber } from '../../../../rules/schemas/typedNumber.js';
 import {
   Button,
   CalendarField,
-  FormError,
-  Sheet,
-  showFailure,
+  FormSheet,
   TextField,
+  showFailure,
 } from '../../../components';
 import { useNotePurchase } from '../../../hooks/allotment';
 
@@ -43,19 +42,14 @@ const NotePurchase = ({ today, windowDays }) => {
   return (
     <>
       <Button icon="plus" label={words.open} onPress={() => setOpen(true)} />
-      <Sheet
+      <FormSheet
         visible={isOpen}
         title={words.title}
         onClose={() => setOpen(false)}
-        footer={
-          <Button
-            label={t('common.save')}
-            busy={note.isPending}
-            onPress={save}
-          />
-        }
+        control={control}
+        busy={note.isPending}
+        onSave={save}
       >
-        <FormError control={control} />
         <TextField
           control={control}
           name="flowerEquivG"
@@ -71,7 +65,7 @@ const NotePurchase = ({ today, windowDays }) => {
           max={today}
         />
         <TextField control={control} name="note" label={words.where} />
-      </Sheet>
+      </FormSheet>
     </>
   );
 };

@@ -2,9 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../../rules/calendar.js';
 import { formatGrams } from '../../../../rules/money.js';
-import { confirm, IconButton, ListRow, Text, toast } from '../../../components';
+import {
+  IconButton,
+  ListRow,
+  Text,
+  confirmLoss,
+  toast,
+} from '../../../components';
 import { useRemovePurchase } from '../../../hooks/allotment';
 import { errorText } from '../../../i18n/errorText';
+import { joinFacts } from '../shared/productText';
 
 const ICONS = {
   order: 'receipt-text-outline',
@@ -24,11 +31,7 @@ const PurchaseRow = ({ entry, isDated, style }) => {
     entry.storeName || entry.note || t(`identity.allotment.sources.${source}`);
 
   const askToRemove = async () => {
-    const question = t('identity.allotment.removal', {
-      returnObjects: true,
-      grams,
-    });
-    if (await confirm({ ...question, destructive: true })) {
+    if (await confirmLoss('identity.allotment.removal', { grams })) {
       remove.mutate(id, { onError: error => toast.error(errorText(error)) });
     }
   };
@@ -56,7 +59,7 @@ const PurchaseRow = ({ entry, isDated, style }) => {
       title={t(`identity.allotment.${isReserved ? 'reserved' : 'used'}`, {
         grams,
       })}
-      subtitle={[place, entry.code].filter(Boolean).join(' · ')}
+      subtitle={joinFacts(place, entry.code)}
       style={style}
       {...actions[source]}
     >

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../../../rules/calendar.js';
 import { canChangeSlot } from '../../../../rules/statusMoves.js';
-import { IconButton, ListRow, Text, toast } from '../../../components';
+import { IconButton, ListRow, Text } from '../../../components';
+import { callOrCopy } from '../../../components/overlays/copying';
 import { useOnline } from '../../../hooks/connection';
-import { callPhone } from '../../../services/sharing';
 import { addressLine } from '../shared/addressText';
 
 /** When, where to and from which store. */
@@ -17,11 +17,6 @@ const DeliveryDetails = ({ order }) => {
 
   const changeTime = () =>
     navigation.navigate('Reschedule', { reservationId: order.id });
-  const call = async () => {
-    if (!(await callPhone(store.phone))) {
-      toast.info(t('orders.detail.dial', { phone: store.phone }));
-    }
-  };
 
   return (
     <>
@@ -55,7 +50,7 @@ const DeliveryDetails = ({ order }) => {
             <IconButton
               icon="phone-outline"
               label={t('orders.detail.call', { name: store.name })}
-              onPress={call}
+              onPress={() => callOrCopy(store.phone)}
             />
           ) : null
         }

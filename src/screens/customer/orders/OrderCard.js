@@ -75,7 +75,7 @@ const OrderCard = ({ order }) => {
   const navigation = useNavigation();
   const isOnline = useOnline();
   const { id, code, status, store } = order;
-  const slot = t('orders.slot', order.slot);
+  const slot = t('common.slot', order.slot);
   const go = screen => () => navigation.navigate(screen, { reservationId: id });
 
   return (

@@ -14,6 +14,7 @@ import { useOnline } from '../../../hooks/connection';
 import { useDebounced } from '../../../hooks/debounced';
 import { useHistory } from '../../../hooks/reservations';
 import { errorText } from '../../../i18n/errorText';
+import { showStores } from '../shared/tabs';
 import HistoryFilters, { NO_FILTERS } from './HistoryFilters';
 import { historyRows } from './historyRows';
 import OrderCard from './OrderCard';
@@ -73,8 +74,7 @@ const Orders = ({ navigation }) => {
       message={t('orders.history.emptyHint')}
       action={{
         label: t('orders.browse'),
-        onPress: () =>
-          navigation.navigate('HomeTab', { screen: 'Home', pop: true }),
+        onPress: () => showStores(navigation),
       }}
     />
   );

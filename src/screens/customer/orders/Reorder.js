@@ -16,6 +16,7 @@ import { addressChosen } from '../../../store/preferences';
 import AddressSheet from '../shared/AddressSheet';
 import { addressLine } from '../shared/addressText';
 import SlotPicker from '../shared/SlotPicker';
+import { showCart } from '../shared/tabs';
 import { useAddToCart } from '../shared/useAddToCart';
 import ReorderFooter from './ReorderFooter';
 import ReorderLine from './ReorderLine';
@@ -25,7 +26,7 @@ import { useReorderDraft } from './useReorderDraft';
 
 const WhenAndWhere = ({ slot, address, onOpen }) => {
   const { t } = useTranslation();
-  const when = slot ? t('orders.slot', slot) : t('orders.reorder.noSlot');
+  const when = slot ? t('common.slot', slot) : t('orders.reorder.noSlot');
   const where = address ? addressLine(address) : t('orders.reorder.noAddress');
   return (
     <>
@@ -66,7 +67,7 @@ const Reorder = ({ navigation, route }) => {
       }
       // Left open, this screen could add the same lines a second time.
       navigation.popToTop();
-      navigation.navigate('CartTab', { screen: 'Cart', pop: true });
+      showCart(navigation);
     }
   };
   const addAsItIs = () => addToCart();

@@ -71,7 +71,7 @@ const ReorderFooter = ({ draft, onAddToCart }) => {
       <Hint isError={Boolean(failure)}>
         {failure ||
           t('orders.reorder.summary', {
-            slot: t('orders.slot', slot),
+            slot: t('common.slot', slot),
             place: address.label,
           })}
       </Hint>

@@ -5,12 +5,14 @@ import { errorText } from '../../../i18n/errorText';
 import MedicalOnlyNotice from '../shared/MedicalOnlyNotice';
 import ProblemNotices from '../shared/ProblemNotices';
 import ProgramNotice from '../shared/ProgramNotice';
+import { showStores } from '../shared/tabs';
 import { isWhole } from './reorderLines';
 
 const OtherStore = ({ store }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reservationId } = useRoute().params;
+
   return (
     <Notice
       tone="success"
@@ -54,12 +56,7 @@ const ReorderNotices = ({ draft, onChangeAddress, onQuantities }) => {
           message={t('orders.reorder.store.hint')}
           action={{
             label: t('orders.reorder.store.find'),
-            onPress: () =>
-              navigation.navigate('HomeTab', {
-                screen: 'Home',
-                pop: true,
-                params: { deliversToMe: true },
-              }),
+            onPress: () => showStores(navigation, ['delivers']),
           }}
         />
       )}

@@ -49,7 +49,7 @@ const Reschedule = ({ navigation, route }) => {
   const order = reservation.data;
   const canMove = order && canChangeSlot(order.status);
   const isNew = slot && slot.start !== order.slotStart;
-  const words = { slot: slot && t('orders.slot', slot) };
+  const words = { slot: slot && t('common.slot', slot) };
 
   const save = () =>
     move.mutate(
@@ -99,7 +99,7 @@ const Reschedule = ({ navigation, route }) => {
               <ListRow
                 icon="clock-outline"
                 title={t('orders.move.current', {
-                  slot: t('orders.slot', order.slot),
+                  slot: t('common.slot', order.slot),
                 })}
                 subtitle={t('orders.move.kept', {
                   amount: formatCents(order.totalCents),

@@ -34,7 +34,7 @@ const StatusSummary = ({ order }) => {
             {t(`orders.headline.${status}`)}
           </Text>
           <Text variant="label" color="muted">
-            {t('orders.slot', order.slot)}
+            {t('common.slot', order.slot)}
           </Text>
         </View>
       </Row>

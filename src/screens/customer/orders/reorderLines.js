@@ -42,12 +42,6 @@ export const changedFirst = lines =>
     (a, b) => CHANGES.indexOf(a.change) - CHANGES.indexOf(b.change),
   );
 
-/** The `items` of a quote or a reservation. */
-export const itemsOf = lines =>
-  lines
-    .filter(line => line.qty > 0)
-    .map(({ product, qty }) => ({ productId: product.id, qty }));
-
 function flagOf({ previous, product, qty, pick, changes, reason }) {
   const wanted = previous.qty;
   const wasCents = previous.priceCentsSnapshot;

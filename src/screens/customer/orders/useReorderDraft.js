@@ -4,8 +4,9 @@ import { useAddresses } from '../../../hooks/addresses';
 import { useQuote } from '../../../hooks/checkout';
 import { useOnline } from '../../../hooks/connection';
 import { useReorderPreview, useReservation } from '../../../hooks/reservations';
+import { itemsOf } from '../../../store/cart';
 import { selectPreferences } from '../../../store/preferences';
-import { isWhole, itemsOf, withPicks } from './reorderLines';
+import { isWhole, withPicks } from './reorderLines';
 
 const NO_CHOICES = { picks: {}, slot: null, addressId: null };
 

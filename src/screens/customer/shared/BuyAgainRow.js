@@ -5,13 +5,12 @@ import { formatCents } from '../../../../rules/money.js';
 import { Card, ProductArt, Section, Text } from '../../../components';
 import { useBuyAgain } from '../../../hooks/reservations';
 import { radius, space } from '../../../theme';
+import { joinFacts } from './productText';
 
 const Tile = ({ product }) => {
   const navigation = useNavigation();
   const { id, name, dispensaryName, priceCents, sizeLabel } = product;
-  const price = [formatCents(priceCents), sizeLabel]
-    .filter(Boolean)
-    .join(' · ');
+  const price = joinFacts(formatCents(priceCents), sizeLabel);
   return (
     <Card
       label={`${name}, ${price}, ${dispensaryName}`}

@@ -26,7 +26,7 @@ const LiveOrder = ({ order }) => {
       {...STATUS_LOOKS[order.status]}
       label={t('orders.last.track', { code: order.code, status: headline })}
       title={headline}
-      subtitle={`${t('orders.slot', order.slot)} · ${formatCents(order.totalCents)}`}
+      subtitle={`${t('common.slot', order.slot)} · ${formatCents(order.totalCents)}`}
       onPress={() =>
         navigation.navigate('Reservation', { reservationId: order.id })
       }

@@ -5,13 +5,14 @@ import { formatDate } from '../../../../rules/calendar.js';
 import { formatCents, formatGrams } from '../../../../rules/money.js';
 import { Button, Notice, Row } from '../../../components';
 import { space, usePalette } from '../../../theme';
+import { showOrders, showStores } from './tabs';
 
 const TONES = { id_pending: 'warning', price_changed: 'warning' };
 const ICONS = { id_pending: 'clock-outline' };
 
-function waysOut(problem, { navigate, ...on }) {
+function waysOut(problem, { navigation, ...on }) {
   const { lines, fitting, nextSlot } = problem;
-  const open = (name, ...route) => [name, () => navigate(...route)];
+  const open = (name, screen) => [name, () => navigation.navigate(screen)];
   const change = (name, quantities) =>
     on.onQuantities && [name, () => on.onQuantities(quantities, problem.code)];
   const remove = () =>
@@ -21,7 +22,7 @@ function waysOut(problem, { navigate, ...on }) {
     );
   const takeSlot = nextSlot &&
     on.onSlot && ['takeSlot', () => on.onSlot(nextSlot)];
-  const findStore = open('findStore', 'HomeTab', { screen: 'Home', pop: true });
+  const findStore = ['findStore', () => showStores(navigation)];
 
   const byCode = {
     id_pending: () => [open('seeId', 'IdCapture')],
@@ -31,11 +32,7 @@ function waysOut(problem, { navigate, ...on }) {
     store_unavailable: () => [findStore],
     outside_delivery_area: () => [
       on.onChangeAddress && ['changeAddress', on.onChangeAddress],
-      open('findDelivering', 'HomeTab', {
-        screen: 'Home',
-        params: { filters: ['delivers'] },
-        pop: true,
-      }),
+      ['findDelivering', () => showStores(navigation, ['delivers'])],
     ],
     slot_unavailable: () => [takeSlot || findStore],
     amount_unknown: () => [remove()],
@@ -43,9 +40,7 @@ function waysOut(problem, { navigate, ...on }) {
       fitting.some(line => line.qty > 0) && change('fit', fitting),
       takeSlot || open('seeLimit', 'Allotment'),
     ],
-    too_many_open: () => [
-      open('seeOrders', 'OrdersTab', { screen: 'Orders', pop: true }),
-    ],
+    too_many_open: () => [['seeOrders', () => showOrders(navigation)]],
     slot_full: () => [takeSlot || findStore],
     out_of_stock: () => [
       change(
@@ -97,7 +92,7 @@ const ProblemNotices = ({
   ...handlers
 }) => {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
+  const navigation = useNavigation();
   const ground = { backgroundColor: usePalette().surface };
   return problems.map(problem => {
     const { code } = problem;
@@ -111,7 +106,7 @@ const ProblemNotices = ({
         message={t(`checkout.problems.${code}.message`, figures)}
       >
         <Row wrap style={styles.ways}>
-          {waysOut(problem, { navigate, ...handlers }).map(([name, act]) => (
+          {waysOut(problem, { navigation, ...handlers }).map(([name, act]) => (
             <Button
               key={name}
               small

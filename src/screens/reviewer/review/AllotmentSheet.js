@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, FormError, Sheet, showFailure } from '../../../components';
+import { FormSheet, showFailure } from '../../../components';
 import { useSetAllotment } from '../../../hooks/documentReview';
 import AllotmentField, {
   TYPED_ALLOTMENT,
@@ -22,21 +22,16 @@ const AllotmentSheet = ({ card, onClose }) => {
     change.mutate(values, { onError: error => showFailure(form, error) }),
   );
   return (
-    <Sheet
+    <FormSheet
       visible={!change.isSuccess}
       title={t('reviewer.review.allotment.change')}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={change.isPending}
-          onPress={save}
-        />
-      }
+      control={form.control}
+      busy={change.isPending}
+      onSave={save}
     >
-      <FormError control={form.control} />
       <AllotmentField control={form.control} />
-    </Sheet>
+    </FormSheet>
   );
 };
 

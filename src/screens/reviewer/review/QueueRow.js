@@ -1,17 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { elapsedSince } from '../../../../rules/elapsed.js';
 import { ListRow, Pill, Row } from '../../../components';
 import { space } from '../../../theme';
-
-const MINUTES = { days: 1440, hours: 60, minutes: 1 };
-
-function waitOf(createdAt, now) {
-  const minutes = (now - Date.parse(createdAt)) / 60_000;
-  const unit = Object.keys(MINUTES).find(name => minutes >= MINUTES[name]);
-  return unit
-    ? { unit, count: Math.floor(minutes / MINUTES[unit]) }
-    : { unit: 'moments' };
-}
 
 const flagsOf = ({ blockers, differences = [], barcode, renews }) =>
   [
@@ -29,7 +20,7 @@ const flagsOf = ({ blockers, differences = [], barcode, renews }) =>
 /** A waiting ID or card, with what the server has noticed about it. */
 const QueueRow = ({ entry, icon, now, onPress }) => {
   const { t } = useTranslation();
-  const { unit, count } = waitOf(entry.createdAt, now);
+  const { unit = 'moments', count } = elapsedSince(entry.createdAt, now) ?? {};
   const flags = flagsOf(entry);
   return (
     <ListRow

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,10 +17,10 @@ import {
   Screen,
   Stars,
   TextField,
-  confirm,
   showFailure,
   toast,
 } from '../../../../components';
+import { useLeaveGuard } from '../../../../hooks/leaveGuard';
 import { useProduct } from '../../../../hooks/products';
 import { useReviews, useSaveReview } from '../../../../hooks/reviews';
 
@@ -39,17 +38,10 @@ const ReviewForm = ({ productId, own, header, navigation }) => {
   const { control } = form;
   const rating = useController({ control, name: 'rating' });
 
-  usePreventRemove(form.formState.isDirty && !save.isSuccess, async event => {
-    const question = {
-      title: t('browsing.reviews.discard'),
-      confirmLabel: t('browsing.reviews.discardConfirm'),
-      cancelLabel: t('browsing.reviews.keepWriting'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
-      navigation.dispatch(event.data.action);
-    }
-  });
+  useLeaveGuard(
+    form.formState.isDirty && !save.isSuccess,
+    'browsing.reviews.discard',
+  );
 
   // Leaves only after the render that lifts the question above.
   useEffect(() => {

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components';
 import { useCartCount } from '../../../../hooks/cart';
-
-export const showCart = navigation =>
-  navigation.navigate('CartTab', { screen: 'Cart', pop: true });
+import { showCart } from '../../shared/tabs';
 
 const CartFooter = () => {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { seenFrom } from '../../../../../rules/storeFinder.js';
 import { EmptyState, Header, QueryState, Screen } from '../../../../components';
 import { useOrigin } from '../../../../hooks/origin';
 import { useStore } from '../../../../hooks/stores';
-import { showStores } from '../home/showStores';
+import { showStores } from '../../shared/tabs';
 
 /** Calls its children with the store as seen from the customer, or says why it cannot. */
 const StoreGate = ({ dispensaryId, children }) => {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Pill, Row, Text } from '../../../../components';
 import { useStoreTime } from '../../../../hooks/storeTime';
 import { space } from '../../../../theme';
+import { showStores } from '../../shared/tabs';
 import DeliveryLine from '../DeliveryLine';
-import { showStores } from '../home/showStores';
 import StoreArt from '../StoreArt';
 import { deliveryOf, openBadgeOf } from '../storeText';
 

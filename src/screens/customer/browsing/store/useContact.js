@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { toast } from '../../../../components';
 import {
+  callOrCopy,
   copyAndTell,
   offerToCopy,
 } from '../../../../components/overlays/copying';
 import { useDirections } from '../../../../hooks/directions';
-import { callPhone, openLink, shareText } from '../../../../services/sharing';
+import { openLink, shareText } from '../../../../services/sharing';
 
 /** The ways to reach a store. One that no app takes leaves something to copy. */
 export function useContact(store) {
@@ -24,11 +25,7 @@ export function useContact(store) {
         await offerToCopy(t('browsing.info.shareFailed'), store.address);
       }
     },
-    async call() {
-      if (!(await callPhone(store.phone))) {
-        await offerToCopy(t('browsing.store.callFailed'), store.phone);
-      }
-    },
+    call: () => callOrCopy(store.phone),
     async openWebsite() {
       if (!(await openLink(store.website))) {
         await offerToCopy(t('browsing.info.websiteFailed'), store.website);

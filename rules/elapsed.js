@@ -1,0 +1,8 @@
+const UNIT_MS = { days: 86_400_000, hours: 3_600_000, minutes: 60_000 };
+
+/** The time since an ISO instant as `{ unit, count }` in its largest whole unit, or null under a minute. */
+export function elapsedSince(instant, now) {
+  const ms = now - Date.parse(instant);
+  const unit = Object.keys(UNIT_MS).find(name => ms >= UNIT_MS[name]);
+  return unit ? { unit, count: Math.floor(ms / UNIT_MS[unit]) } : null;
+}
