@@ -1,4 +1,5 @@
 // A reviewer's side of IDs and medical cards. A `kind` is 'id' or 'card'.
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useMutation,
@@ -11,11 +12,11 @@ import { usePagedList } from './pagedList';
 const PATHS = { id: '/id-submissions', card: '/medical-cards' };
 const QUEUE_INTERVAL_MS = 5000;
 
-export const useReviewQueue = (kind, { isLive }) =>
+export const useReviewQueue = kind =>
   usePagedList({
     queryKey: ['review', 'queue', kind],
     path: PATHS[kind],
-    subscribed: isLive,
+    subscribed: useIsFocused(),
     refetchInterval: QUEUE_INTERVAL_MS,
   });
 

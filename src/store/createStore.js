@@ -10,7 +10,7 @@ import outbox from './outbox';
 import preferences from './preferences';
 import session, { signedIn, signedOut } from './session';
 
-const slices = combineReducers({
+const SAVED = {
   session,
   cart,
   checkout,
@@ -18,19 +18,11 @@ const slices = combineReducers({
   offlineIndex,
   outbox,
   clock,
-});
+};
+
+const slices = combineReducers(SAVED);
 
 export const SAVED_AT = { key: 'app', storage };
-
-const SAVED = [
-  'session',
-  'cart',
-  'checkout',
-  'preferences',
-  'offlineIndex',
-  'outbox',
-  'clock',
-];
 
 const changesUser = isAnyOf(signedIn, signedOut);
 
@@ -47,7 +39,7 @@ export const createStore = services =>
     reducer: persistReducer(
       {
         ...SAVED_AT,
-        whitelist: SAVED,
+        whitelist: Object.keys(SAVED),
         // The default gives up on a slow disk, then saves over what it holds.
         timeout: 0,
         ...versioning(),

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -21,12 +20,11 @@ const countOf = ({ items, next }) => `${items.length}${next ? '+' : ''}`;
 
 const ReviewQueue = ({ navigation }) => {
   const { t } = useTranslation();
-  const isLive = useIsFocused();
   const now = useNow();
   const [kind, setKind] = useState('id');
   const queues = {
-    id: useReviewQueue('id', { isLive }),
-    card: useReviewQueue('card', { isLive }),
+    id: useReviewQueue('id'),
+    card: useReviewQueue('card'),
   };
   const queue = queues[kind];
   const { icon, screen } = KINDS[kind];

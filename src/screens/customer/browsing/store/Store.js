@@ -20,10 +20,11 @@ import ProductPair from '../ProductPair';
 import { licenseAndDistance } from '../storeText';
 import CartFooter from './CartFooter';
 import CategoryBar from './CategoryBar';
-import { menuRows, useMenuSections } from './menuRows';
+import { menuRows } from './menuRows';
 import StoreGate from './StoreGate';
 import StoreStatus from './StoreStatus';
 import { useContact } from './useContact';
+import { useMenuSections } from './useMenuSections';
 
 const CATEGORY_BAR = { key: 'categories' };
 // The list's header comes first.
