@@ -1,6 +1,6 @@
 // Calendar dates are `YYYY-MM-DD` text, so they compare with < and > and no time zone can shift them.
+import { DAY } from './durations.js';
 
-const DAY_MS = 86_400_000;
 const MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
@@ -20,10 +20,10 @@ export function isCalendarDate(text) {
   return !Number.isNaN(midnight) && dateAt(midnight) === text;
 }
 
-export const addDays = (date, days) => dateAt(midnightOf(date) + days * DAY_MS);
+export const addDays = (date, days) => dateAt(midnightOf(date) + days * DAY);
 
 export const daysBetween = (from, to) =>
-  (midnightOf(to) - midnightOf(from)) / DAY_MS;
+  (midnightOf(to) - midnightOf(from)) / DAY;
 
 /** Reads `2027-01-06` or `1/6/2027`. Anything else, an impossible date included, is null. */
 export function parseTypedDate(text) {

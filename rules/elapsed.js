@@ -1,4 +1,6 @@
-const UNIT_MS = { days: 86_400_000, hours: 3_600_000, minutes: 60_000 };
+import { DAY, HOUR, MINUTE } from './durations.js';
+
+const UNIT_MS = { days: DAY, hours: HOUR, minutes: MINUTE };
 
 /** The time since an ISO instant as `{ unit, count }` in its largest whole unit, or null under a minute. */
 export function elapsedSince(instant, now) {

@@ -1,4 +1,6 @@
-const STALE_AFTER_MS = 30 * 60_000;
+import { MINUTE } from './durations.js';
+
+const STALE_AFTER_MS = 30 * MINUTE;
 
 /** Whether a menu's stock may be out of date by its age alone. Instants are epoch ms. */
 export const isMenuOld = (refreshedAt, now) =>

@@ -1,5 +1,6 @@
 // The decision at the door. The driver's phone makes it with no signal, and the server makes it again.
 import { addDays } from './calendar.js';
+import { DAY } from './durations.js';
 import { checkId } from './idCheck.js';
 import { isAtDoorStage } from './statusMoves.js';
 
@@ -38,14 +39,12 @@ export function judgeSale(
   };
 }
 
-const DAY_MS = 86_400_000;
-
 /** The state's date at `now`, from what the server said of it while there was a signal. */
 export function dateAtDoor({ today, tomorrowStartsAt }, now) {
   const sinceMidnight = now - Date.parse(tomorrowStartsAt);
   return sinceMidnight < 0
     ? today
-    : addDays(today, 1 + Math.floor(sinceMidnight / DAY_MS));
+    : addDays(today, 1 + Math.floor(sinceMidnight / DAY));
 }
 
 /** The job as it will be once the server has `report`. A closed job keeps nothing of its customer. */

@@ -46,7 +46,7 @@ function intervalsOf(periodsOn, store, { zone, fromDate, days }) {
 }
 
 /** `[{ start, end }]` in ms for `range = { zone, fromDate, days }` and its eve. */
-export const openIntervals = (store, range) =>
+const openIntervals = (store, range) =>
   intervalsOf(shopPeriodsOn, store, range);
 
 /** A store delivers only while it is also open. */

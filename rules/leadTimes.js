@@ -1,8 +1,8 @@
 // How soon and how far ahead a delivery can be booked.
-const HOUR_MS = 3_600_000;
+import { HOUR } from './durations.js';
 
-export const MIN_LEAD_MS = HOUR_MS;
-export const MAX_LEAD_MS = 168 * HOUR_MS;
+export const MIN_LEAD_MS = HOUR;
+export const MAX_LEAD_MS = 168 * HOUR;
 
 /** A moved reservation stays within 7 days of its making. Instants are epoch ms or ISO text. */
 export const isWithinReachOf = ({ createdAt }, slotStart) =>

@@ -7,4 +7,5 @@ export const isLicensedOn = (store, date) =>
 
 /** A store with no hours, radius or menu yet is listed for information only. */
 export const takesReservations = store =>
-  Boolean(store.hours && store.deliveryRadiusKm && store.menuRefreshedAt);
+  Boolean(store.hours && store.deliveryRadiusKm) &&
+  store.menuRefreshedAt != null;

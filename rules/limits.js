@@ -1,5 +1,6 @@
 // Amounts of cannabis are compared as whole milligrams of flower.
 import { addDays, daysBetween } from './calendar.js';
+import { HOUR } from './durations.js';
 
 export const milligramsOf = grams =>
   grams == null ? null : Math.round(grams * 1000);
@@ -58,7 +59,7 @@ export const usedMgOn = (usage, program, date, profile) =>
   totalMg(fullestWindow(usage, program, date, profile));
 
 // A driver sets out this long before a slot at most, which can be on the evening before.
-const SETTING_OUT_MS = 3 * 3_600_000;
+const SETTING_OUT_MS = 3 * HOUR;
 
 /**
  * `usage` as it will really be handed over, for goods that leave the store `now`: an order that

@@ -1,9 +1,8 @@
 // The open badge, from a store's `schedule` (see `scheduleOf`) and the time.
 // It only compares instants, so it is right offline and in any phone's zone.
+import { DAY, MINUTE } from './durations.js';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
-const CLOSING_SOON_MS = 30 * MINUTE_MS;
+const CLOSING_SOON_MS = 30 * MINUTE;
 
 const UNKNOWN = { kind: 'unknown', isOpen: false, changesAt: null };
 
@@ -24,8 +23,8 @@ export function daysUntil(schedule, instant, now) {
 
 function whileOpen(interval, now) {
   const end = Date.parse(interval.end);
-  if (end - now > DAY_MS) {
-    return { kind: 'open_24_hours', changesAt: end - DAY_MS };
+  if (end - now > DAY) {
+    return { kind: 'open_24_hours', changesAt: end - DAY };
   }
   if (end - now > CLOSING_SOON_MS) {
     return {
@@ -34,11 +33,11 @@ function whileOpen(interval, now) {
       changesAt: end - CLOSING_SOON_MS,
     };
   }
-  const minutes = Math.ceil((end - now) / MINUTE_MS);
+  const minutes = Math.ceil((end - now) / MINUTE);
   return {
     kind: 'closes_soon',
     minutes,
-    changesAt: end - (minutes - 1) * MINUTE_MS,
+    changesAt: end - (minutes - 1) * MINUTE,
   };
 }
 

@@ -1,11 +1,10 @@
 // One-hour delivery slots, for the server only. Each starts on the local hour.
+import { HOUR, MINUTE } from './durations.js';
 import { deliveryIntervals } from './hours.js';
 import { MAX_LEAD_MS, MIN_LEAD_MS } from './leadTimes.js';
 import { readClock, remembered } from './localTime.js';
 
-const MINUTE_MS = 60_000;
-
-export const SLOT_MS = 60 * MINUTE_MS;
+export const SLOT_MS = HOUR;
 
 /** From any moment of today, the furthest slot falls within this many dates. */
 export const BOOKING_DAYS = 9;
@@ -41,7 +40,7 @@ export function slotStarts(store, range) {
   const starts = [];
   for (const { start, end } of deliveryIntervals(store, range)) {
     const minutesToHour = (60 - readClock(range.zone, start).minute) % 60;
-    const first = start + minutesToHour * MINUTE_MS;
+    const first = start + minutesToHour * MINUTE;
     for (let slot = first; slot + SLOT_MS <= end; slot += SLOT_MS) {
       starts.push(slot);
     }

@@ -27,3 +27,6 @@ export function standingOn(cards, date, store) {
     ? { program: 'adultUse', reason: 'adult_use_store' }
     : { program: 'medical', reason: 'card_valid', card };
 }
+
+export const isPatientAt = (cards, date, store) =>
+  standingOn(cards, date, store).program === 'medical';

@@ -1,9 +1,11 @@
 // Who may move a reservation from which status to which. "system" is a job or a revocation.
+import { HOUR } from './durations.js';
+
 const ENDED_BY_STAFF = { cancelled: ['reviewer', 'system'] };
 const CANCELLABLE = { cancelled: ['customer', 'reviewer', 'system'] };
 const EXPIRING = { expired: ['system'] };
 
-export const MOVES = {
+const MOVES = {
   requested: {
     confirmed: ['store', 'reviewer'],
     cancelled: [...CANCELLABLE.cancelled, 'store'],
@@ -53,10 +55,8 @@ export const isAtDoorStage = status => ['en_route', 'arrived'].includes(status);
 export const mustGoBack = ({ status, goods }) =>
   !isOpen(status) && goods === 'out';
 
-const HOUR_MS = 3_600_000;
-
 /** A one-hour slot, then two hours of grace. */
-export const EXPIRES_AFTER_MS = 3 * HOUR_MS;
+export const EXPIRES_AFTER_MS = 3 * HOUR;
 
 /** Reasons that the app puts into words. Any other reason is someone's free text. */
 export const REFUSAL_REASONS = [
@@ -75,7 +75,7 @@ export const DECLINE_REASONS = [
   'no_driver',
   'bad_address',
 ];
-export const CANCEL_REASONS = [
+const CANCEL_REASONS = [
   ...DECLINE_REASONS,
   'id_revoked',
   'card_revoked',

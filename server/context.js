@@ -1,5 +1,5 @@
-import { createSessions } from './modules/accounts/sessions.js';
-import { createCatalog } from './modules/menus/catalog.js';
+import { createSessions } from './modules/accounts/index.js';
+import { createCatalog } from './modules/menus/index.js';
 import { createRelay } from './modules/notifications/relay.js';
 import { createImageReader } from './modules/verification/index.js';
 import { createClock } from './platform/clock.js';

@@ -1,4 +1,4 @@
-import { forgetExpiredSessions } from './modules/accounts/sessions.js';
+import { forgetExpiredSessions } from './modules/accounts/index.js';
 import { purgeImages } from './modules/verification/index.js';
 import { forgetOldOtherPurchases } from './modules/reservations/index.js';
 import { HOUR } from './platform/clock.js';

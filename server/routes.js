@@ -1,13 +1,15 @@
 import { accountRoutes } from './modules/accounts/routes.js';
 import { notificationRoutes } from './modules/notifications/routes.js';
 import { placeRoutes } from './modules/places/routes.js';
+import { addressRoutes } from './workflows/addresses/routes.js';
 import { allotmentRoutes } from './workflows/allotment/routes.js';
 import { productRoutes } from './workflows/browsing/productRoutes.js';
 import { dispatchRoutes } from './workflows/dispatch/routes.js';
+import { storeOrderRoutes } from './workflows/dispatch/storeOrderRoutes.js';
 import { erasureRoutes } from './workflows/erasure/routes.js';
 import { feedRoutes } from './workflows/feeds/routes.js';
 import { handoverRoutes } from './workflows/handover/routes.js';
-import { storeRoutes } from './workflows/browsing/stores.js';
+import { storeRoutes } from './workflows/browsing/storeRoutes.js';
 import { liveRoutes } from './workflows/live/routes.js';
 import { orderRoutes } from './workflows/orders/routes.js';
 import { ratingRoutes } from './workflows/rating/routes.js';
@@ -22,6 +24,7 @@ export const ROUTES = [
   accountRoutes,
   notificationRoutes,
   placeRoutes,
+  addressRoutes,
   storeRoutes,
   liveRoutes,
   feedRoutes,
@@ -31,6 +34,7 @@ export const ROUTES = [
   reservingRoutes,
   orderRoutes,
   dispatchRoutes,
+  storeOrderRoutes,
   handoverRoutes,
   reorderingRoutes,
   allotmentRoutes,

@@ -5,12 +5,12 @@ import { distanceKm } from '../../rules/deliveryArea.js';
 import {
   eraseAddresses,
   importAddresses,
-  saveAddress,
   searchPlaces,
 } from '../../server/modules/places/index.js';
 import { csvLine } from '../../server/platform/cells.js';
 import { readTable } from '../../server/platform/tables.js';
 import { createTerritory } from '../../server/platform/territory.js';
+import { saveAddress } from '../../server/workflows/addresses/saving.js';
 import { startServer } from '../../test/support/server.js';
 
 const FIELDS = ['line', 'unit', 'city', 'zip', 'lat', 'lng', 'inCt'];

@@ -1,13 +1,7 @@
 import { z } from 'zod';
+import { text } from './common.js';
 
 export const MAX_ADDRESSES = 20;
-
-const text = max =>
-  z
-    .string()
-    .trim()
-    .max(max, `Use at most ${max} characters.`)
-    .refine(value => !value.includes('\0'), 'Use plain text.');
 
 /** What a customer can change later. Where an address is never changes. */
 export const addressDetailsSchema = z.object({

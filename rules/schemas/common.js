@@ -24,7 +24,21 @@ export const instant = z.iso.datetime({
   error: 'Give an ISO 8601 time with an offset or Z.',
 });
 
-/** A query string's yes or no. */
-export const flag = z
-  .enum(['true', 'false'])
-  .transform(value => value === 'true');
+/** Text in an answer that may be absent. */
+export const optionalText = z.string().nullable();
+
+const degrees = most =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .pipe(z.coerce.number().min(-most).max(most))
+    .optional();
+
+/** A query string's position. */
+export const positionQuery = z
+  .object({ lat: degrees(90), lng: degrees(180) })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
+    path: ['lat'],
+    message: 'Send both lat and lng, or neither.',
+  });

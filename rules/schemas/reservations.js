@@ -3,8 +3,8 @@ import { STATUSES } from '../statusMoves.js';
 import { PAY_METHODS } from '../vocabulary.js';
 import { calendarDate, id, instant, requiredText, text } from './common.js';
 
-export const MAX_LINES = 100;
-export const MAX_QTY = 10_000;
+const MAX_LINES = 100;
+const MAX_QTY = 10_000;
 const MAX_CENTS = 100_000_000;
 
 const cents = z.int().min(0).max(MAX_CENTS);

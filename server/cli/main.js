@@ -1,9 +1,7 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import { addImportAddressesCommand } from './importAddresses.js';
 import { addExportCommands } from './exports.js';
-import { addImportStoresCommand } from './importStores.js';
-import { addImportMenuCommand } from './importMenu.js';
+import { addImportCommands } from './imports.js';
 import { addRecoveryCommands } from './recovery.js';
 import { addServeCommands } from './serve.js';
 import { addStaffCommands } from './staff.js';
@@ -26,13 +24,7 @@ addServeCommands(program);
 addStaffCommands(program);
 addStoreKeyCommands(program);
 
-const importing = program
-  .command('import')
-  .description('Read stores, a menu or addresses from a file');
-
-addImportAddressesCommand(importing);
-addImportStoresCommand(importing);
-addImportMenuCommand(importing);
+addImportCommands(program);
 addExportCommands(program);
 addRecoveryCommands(program);
 

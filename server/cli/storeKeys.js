@@ -1,4 +1,4 @@
-import { findStoreByLicense } from '../modules/dispensaries/index.js';
+import { requireStoreByLicense } from '../modules/dispensaries/index.js';
 import { audit } from '../platform/audit.js';
 import { transact } from '../platform/database.js';
 import { withContext } from './withContext.js';
@@ -6,10 +6,7 @@ import { withContext } from './withContext.js';
 /** Ends the store's present key, then does `work`. */
 const replacingKey = (action, work) =>
   withContext(async (context, licenseNumber) => {
-    const store = await findStoreByLicense(context.db, licenseNumber);
-    if (!store) {
-      throw new Error(`No store has the license number ${licenseNumber}.`);
-    }
+    const store = await requireStoreByLicense(context.db, licenseNumber);
     const answer = await transact(context.db, async trx => {
       const ended = await context.sessions.end(trx, { ownerId: store.id });
       await audit(trx, context, { action, subjectId: store.id });

@@ -1,5 +1,5 @@
 import { socketTokenOf } from './phoenix.js';
-import { Refusal } from './refusal.js';
+import { Refusal, signedOut } from './refusal.js';
 
 export const PUBLIC = 'public';
 export const ANY_USER = ['customer', 'driver', 'reviewer'];
@@ -14,7 +14,7 @@ const bearerTokenOf = headers =>
 
 function admit(request, roles, session) {
   if (!session) {
-    return new Refusal(401, 'signed_out', 'Sign in to continue.');
+    return signedOut();
   }
   if (!roles.includes(session.role)) {
     return new Refusal(403, 'wrong_role', 'Your account cannot do that.');

@@ -1,9 +1,8 @@
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
+import { MINUTE } from '../../rules/durations.js';
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
+export { DAY, HOUR, MINUTE } from '../../rules/durations.js';
 
 // Every zone's midnight falls on a quarter hour, so a quarter hour has one date.
 const QUARTER = 15 * MINUTE;

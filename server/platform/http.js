@@ -24,11 +24,16 @@ export function parseOrRefuse(schema, input) {
   });
 }
 
+// `?lat=&lng=` sends no position, where coercion would make it 0, 0.
+const withoutBlanks = query =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 const validatorCompiler =
-  ({ schema }) =>
+  ({ schema, httpPart }) =>
   input => {
+    const given = httpPart === 'querystring' ? withoutBlanks(input) : input;
     try {
-      return { value: parseOrRefuse(schema, input ?? {}) };
+      return { value: parseOrRefuse(schema, given ?? {}) };
     } catch (error) {
       return { error };
     }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { id } from '../../rules/schemas/common.js';
 import { Refusal } from './refusal.js';
 
 export const PAGE_SIZE = 30;
@@ -39,19 +40,33 @@ export const cursorQuery = z.object({
   cursor: z.string().max(2000).optional(),
 });
 
+const keyset = (sign, direction) => (query, column, position) =>
+  (position
+    ? query.where(eb =>
+        eb(eb.refTuple(column, 'id'), sign, eb.tuple(...position)),
+      )
+    : query
+  )
+    .orderBy(column, direction)
+    .orderBy('id', direction);
+
+/** Orders a query by `column` and then id, starting past `position` (`[value, id]`) if given. */
+export const ascendingFrom = keyset('>', 'asc');
+export const descendingFrom = keyset('<', 'desc');
+
+/** A position in rows that are ordered by an instant. */
+export const timePosition = z.tuple([z.int(), id]);
+
 const BATCH_SIZE = 1000;
 
 /** All of a query's rows, by `column` and then id, without holding a connection between batches. */
 export async function* inBatches(query, column) {
-  const ordered = query.orderBy(column).orderBy('id').limit(BATCH_SIZE);
-  let rows = await ordered.execute();
+  const batchAfter = position =>
+    ascendingFrom(query, column, position).limit(BATCH_SIZE).execute();
+  let rows = await batchAfter();
   while (rows.length > 0) {
     yield rows;
     const last = rows.at(-1);
-    rows = await ordered
-      .where(eb =>
-        eb(eb.refTuple(column, 'id'), '>', eb.tuple(last[column], last.id)),
-      )
-      .execute();
+    rows = await batchAfter([last[column], last.id]);
   }
 }

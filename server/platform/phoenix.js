@@ -7,7 +7,7 @@ const MAX_FRAMES_PER_BEAT = 1000;
 const MAX_UNSENT_BYTES = 1024 * 1024;
 // Clients send a heartbeat every 30 seconds.
 const BEAT_MS = 75_000;
-const POLICY_VIOLATION = 1008;
+export const POLICY_VIOLATION = 1008;
 
 export const socketOptions = {
   maxPayload: 4096,

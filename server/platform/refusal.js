@@ -15,3 +15,10 @@ export function found(record, what) {
   }
   return record;
 }
+
+/** A form shows the message beside `field`. */
+export const fieldRefusal = (field, message, code = 'invalid') =>
+  new Refusal(422, code, message, { fields: { [field]: message } });
+
+export const signedOut = () =>
+  new Refusal(401, 'signed_out', 'Sign in to continue.');

@@ -4,7 +4,7 @@ import { FileError, readTextBlocks } from './textFiles.js';
 
 export { FileError };
 
-export const MAX_CELL_LENGTH = 10_000;
+const MAX_CELL_LENGTH = 10_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 50;
 

@@ -108,7 +108,7 @@ test('a customer’s cancel that races En route: exactly one wins', async t => {
   );
 });
 
-test('a reviewer’s decline needs a reason, which the customer reads', async t => {
+test('a reviewer’s reason cannot be blank, and the customer reads it', async t => {
   const { sam, reviewer, act, orderAt, get } = await startShop(t);
   const order = await orderAt('requested');
   expect(outcomeOf(await act(reviewer, order, 'cancel', { reason: ' ' }))).toBe(

@@ -3,7 +3,6 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
-import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { expect } from 'expect';
 import {
@@ -11,8 +10,8 @@ import {
   searchPlaces,
 } from '../../server/modules/places/index.js';
 import { startServer, TEST_KEY } from '../support/server.js';
+import { MAIN } from '../support/site.js';
 
-const CLI = fileURLToPath(new URL('../../server/cli/main.js', import.meta.url));
 const HEADER = 'line,unit,city,zip,lat,lng\n';
 const QUARRY = '12 Quarry St,,Bolton,06043,41.77,-72.44\n';
 
@@ -142,7 +141,7 @@ test('the command works beside a running server, and fails only when no row is u
     await writeFile(file, HEADER + rows);
     return promisify(execFile)(
       process.execPath,
-      [CLI, 'import', 'addresses', file],
+      [MAIN, 'import', 'addresses', file],
       { env },
     );
   };

@@ -24,8 +24,8 @@ async function openShop(t, rows) {
     context,
     clock,
     store,
-    apply: (next, sourceTime) =>
-      applyMenu(context, store.id, menuCsv(next), { sourceTime }),
+    apply: (next, sourceTime, options) =>
+      applyMenu(context, store.id, menuCsv(next), { sourceTime, ...options }),
     products: () => productsBySku(context, store),
     refreshedAt: async () =>
       (await findStore(context.db, store.id)).menuRefreshedAt,
@@ -210,4 +210,35 @@ test('two long imports at once leave one whole menu', async t => {
   );
   expect(listed).toHaveLength(450);
   expect(new Set(listed.map(row => row.externalSku[0])).size).toBe(1);
+});
+
+test('an older file that the operator imports is applied, and brings no sold stock back', async t => {
+  const shop = await openShop(t, [menuRow('A'), menuRow('B')]);
+  const writtenAt = shop.clock.now();
+  await shop.hold('A', 2);
+  await shop.sell();
+  shop.clock.advance(HOUR);
+  await shop.apply([menuRow('A', { stock: 3 }), menuRow('B')]);
+  const old = [menuRow('A', { price: '45' }), menuRow('B', { stock: 8 })];
+  const report = await shop.apply(old, writtenAt, { mayBeOlder: true });
+  expect(String(report)).toContain('Kept the lower stock of 1');
+  expect(await shop.products()).toMatchObject({
+    A: { stock: 3, priceCents: 4500 },
+    B: { stock: 8 },
+  });
+  expect(await shop.refreshedAt()).toBe(shop.clock.now());
+  await shop.apply(old);
+  expect((await shop.products()).A.stock).toBe(5);
+});
+
+test('a source dated in the future and never rewritten brings no sold stock back, and goes stale', async t => {
+  const shop = await openShop(t, [menuRow('A')]);
+  const firstRead = shop.clock.now();
+  await shop.apply([menuRow('A')], firstRead + 5 * HOUR);
+  await shop.hold('A', 5);
+  await shop.sell();
+  shop.clock.advance(HOUR);
+  await shop.apply([menuRow('A')], firstRead + 5 * HOUR);
+  expect((await shop.products()).A.stock).toBe(0);
+  expect(await shop.refreshedAt()).toBe(firstRead);
 });

@@ -1,7 +1,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { insertUser } from '../../server/modules/accounts/index.js';
-import { saveAddress } from '../../server/modules/places/index.js';
+import { saveAddress } from '../../server/workflows/addresses/saving.js';
 import { expectBooksToBalance } from '../support/books.js';
 import { january, outcomeOf, startShop } from '../support/shop.js';
 

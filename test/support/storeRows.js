@@ -1,10 +1,10 @@
 import { WEEKDAYS } from '../../rules/periods.js';
 import {
+  markMenuRefreshed,
   parseStoreRow,
   saveStores,
 } from '../../server/modules/dispensaries/index.js';
-import { markMenuRefreshed } from '../../server/modules/dispensaries/menuRefresh.js';
-import { shiftSlot } from '../../server/modules/reservations/slotBookings.js';
+import { shiftSlot } from '../../server/modules/reservations/index.js';
 import { transact } from '../../server/platform/database.js';
 
 export const everyDay = hours =>

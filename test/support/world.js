@@ -12,7 +12,7 @@ import {
   parseStoreRow,
   saveStores,
 } from '../../server/modules/dispensaries/index.js';
-import { saveAddress } from '../../server/modules/places/index.js';
+import { saveAddress } from '../../server/workflows/addresses/saving.js';
 import { applyMenu } from '../../server/workflows/feeds/applyMenu.js';
 import { formOf, plainPhoto } from './forms.js';
 import { idPhotos } from './idImages.js';
@@ -66,7 +66,7 @@ export function createWorld(server) {
       passwordHash: await passwordHash,
       ...fields,
     });
-    return world.signIn({ ...presentUser(row), password: PASSWORD });
+    return world.signIn({ ...presentUser(context, row), password: PASSWORD });
   }
 
   /** A reviewer of the world's own, signed in afresh because tests move the clock. */

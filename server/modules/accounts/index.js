@@ -6,6 +6,8 @@ export {
 } from './passwordResets.js';
 export { guessPassword, hashPassword } from './passwords.js';
 export { userSchema } from './schemas.js';
+export { createSessions, forgetExpiredSessions } from './sessions.js';
+export { signUp } from './signingIn.js';
 export { addStaff, setStaffDisabled } from './staff.js';
 export * from './users.js';
 export { forgetKeyedAccountData } from './keyedData.js';

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { HOUR, MINUTE } from '../../platform/clock.js';
 import { transact } from '../../platform/database.js';
 import { spendAttempt } from '../../platform/rateLimit.js';
-import { Refusal } from '../../platform/refusal.js';
+import { fieldRefusal } from '../../platform/refusal.js';
 import { forgiveGuesses, hashPassword } from './passwords.js';
 import { findUserByEmail, updateUser } from './users.js';
 
@@ -70,10 +70,11 @@ export async function resetPassword(context, { email, code, password }, ip) {
       .returning('userId')
       .executeTakeFirst();
     if (!used) {
-      const message = 'That code is wrong or has expired.';
-      throw new Refusal(422, 'wrong_code', message, {
-        fields: { code: message },
-      });
+      throw fieldRefusal(
+        'code',
+        'That code is wrong or has expired.',
+        'wrong_code',
+      );
     }
     await updateUser(trx, user.id, { passwordHash });
     await context.sessions.end(trx, { ownerId: user.id });

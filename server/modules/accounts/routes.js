@@ -14,19 +14,7 @@ import { found } from '../../platform/refusal.js';
 import { requestReset, resetPassword } from './passwordResets.js';
 import { signedInSchema, userSchema } from './schemas.js';
 import { signIn, signUp } from './signingIn.js';
-import { findUser, lockCaller, presentUser, updateUser } from './users.js';
-
-const changeProfile = ({ db }, id, { phone, notificationSettings }) =>
-  transact(db, async trx => {
-    const current = presentUser(await lockCaller(trx, id));
-    return updateUser(trx, id, {
-      phone,
-      notificationSettings: JSON.stringify({
-        ...current.notificationSettings,
-        ...notificationSettings,
-      }),
-    });
-  });
+import { changeProfile, findUser, presentUser } from './users.js';
 
 export function accountRoutes(app, context) {
   const open = { access: PUBLIC };
@@ -111,7 +99,10 @@ export function accountRoutes(app, context) {
       schema: { summary: 'The signed-in user', response: { 200: userSchema } },
     },
     async ({ user }) =>
-      presentUser(found(await findUser(context.db, user.id), 'account')),
+      presentUser(
+        context,
+        found(await findUser(context.db, user.id), 'account'),
+      ),
   );
 
   app.patch(
@@ -125,7 +116,7 @@ export function accountRoutes(app, context) {
       },
     },
     async ({ user, body }) =>
-      presentUser(await changeProfile(context, user.id, body)),
+      presentUser(context, await changeProfile(context, user.id, body)),
   );
 
   app.post(

@@ -12,6 +12,10 @@ export const userSchema = z.strictObject({
   dob: z.string().nullable(),
   phone: z.string().nullable(),
   customerType: z.enum(CUSTOMER_TYPES).nullable(),
+  registryNumber: z
+    .string()
+    .nullable()
+    .describe('Masked, since the phone saves this record.'),
   gaveRegistryNumber: z.boolean(),
   verifyStatus: z.enum(['none', 'pending', 'approved', 'rejected']),
   rejectReason: z.string().nullable(),

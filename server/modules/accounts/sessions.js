@@ -1,8 +1,10 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
+import { batchesOf } from '../../platform/batches.js';
 import { DAY } from '../../platform/clock.js';
 import { afterCommit } from '../../platform/database.js';
 import { readMeta, writeMeta } from '../../platform/meta.js';
+import { POLICY_VIOLATION } from '../../platform/phoenix.js';
 import { preparedOne } from '../../platform/prepared.js';
 
 // A store's key is a session too, and lasts until it is revoked.
@@ -13,7 +15,6 @@ const LIFETIME_MS = {
 };
 const TOKEN = /^[0-9a-f]{64}$/;
 const CHECK_BATCH = 500;
-const POLICY_VIOLATION = 1008;
 
 export const forgetExpiredSessions = ({ db, clock }) =>
   db.deleteFrom('sessions').where('expiresAt', '<=', clock.now()).execute();
@@ -41,9 +42,7 @@ export function createSessions({ db, clock }) {
   }
 
   async function closeEndedSockets() {
-    const open = [...sockets];
-    for (let start = 0; start < open.length; start += CHECK_BATCH) {
-      const batch = open.slice(start, start + CHECK_BATCH);
+    for (const batch of batchesOf([...sockets], CHECK_BATCH)) {
       const rows = await db
         .selectFrom('sessions')
         .select('tokenHash')

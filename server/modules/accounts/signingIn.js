@@ -28,7 +28,7 @@ export async function signUp(
   });
   return {
     token: await context.sessions.start(context.db, user),
-    user: presentUser(user),
+    user: presentUser(context, user),
   };
 }
 
@@ -52,7 +52,7 @@ export async function signIn(context, { email, password }, ip) {
     }
     return {
       token: await context.sessions.start(trx, user),
-      user: presentUser(user),
+      user: presentUser(context, user),
     };
   });
 }

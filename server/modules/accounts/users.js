@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { maskNumber } from '../../../rules/documentNumbers.js';
 import { isoOf } from '../../platform/clock.js';
+import { transact } from '../../platform/database.js';
 import { isUniqueViolation } from '../../platform/dialects.js';
 import { preparedOne } from '../../platform/prepared.js';
-import { Refusal } from '../../platform/refusal.js';
+import { Refusal, signedOut } from '../../platform/refusal.js';
 
 const ALL_NOTIFICATIONS = {
   orderUpdates: true,
@@ -61,7 +63,7 @@ export const lockUser = preparedOne((trx, id) =>
 export async function lockCaller(trx, id) {
   const user = await lockUser(trx, id);
   if (!user || user.closedAt) {
-    throw new Refusal(401, 'signed_out', 'Sign in to continue.');
+    throw signedOut();
   }
   return user;
 }
@@ -73,6 +75,18 @@ export const updateUser = (db, id, fields) =>
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();
+
+export const changeProfile = ({ db }, id, { phone, notificationSettings }) =>
+  transact(db, async trx => {
+    const user = await lockCaller(trx, id);
+    return updateUser(trx, id, {
+      phone,
+      notificationSettings: JSON.stringify({
+        ...JSON.parse(user.notificationSettings),
+        ...notificationSettings,
+      }),
+    });
+  });
 
 export const deleteUser = (trx, id) =>
   trx.deleteFrom('users').where('id', '=', id).execute();
@@ -98,7 +112,7 @@ export async function insertUser({ db, clock }, fields) {
   }
 }
 
-export const presentUser = row => ({
+export const presentUser = ({ vault }, row) => ({
   id: row.id,
   email: row.email,
   role: row.role,
@@ -106,6 +120,9 @@ export const presentUser = row => ({
   dob: row.dob,
   phone: row.phone,
   customerType: row.customerType,
+  registryNumber:
+    row.registryNumberSealed &&
+    maskNumber(vault.open(row.registryNumberSealed).toString()),
   gaveRegistryNumber: Boolean(row.registryNumberSealed),
   verifyStatus: row.verifyStatus,
   rejectReason: row.rejectReason,

@@ -6,10 +6,13 @@ export {
   forgetFeedHeaders,
   listStores,
   lockStore,
+  markMenuRefreshed,
   outdateCachedStores,
+  requireStoreByLicense,
 } from './queries.js';
 export { saveStores } from './saveStores.js';
 export { cachedPerStore } from './storeCache.js';
+export { isFeedFile } from './storeCells.js';
 export { hoursOf } from './storeColumns.js';
 export { parseStoreRow } from './storeRow.js';
 export {

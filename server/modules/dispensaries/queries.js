@@ -18,6 +18,14 @@ export const findStoreByLicense = (db, licenseNumber) =>
     )
     .executeTakeFirst();
 
+export async function requireStoreByLicense(db, licenseNumber) {
+  const store = await findStoreByLicense(db, licenseNumber);
+  if (!store) {
+    throw new Error(`No store has the license number ${licenseNumber}.`);
+  }
+  return store;
+}
+
 /** Every store, licensed or not, in the order in which stores are locked. */
 export const listStores = db => stores(db).orderBy('id').execute();
 
@@ -53,4 +61,17 @@ export const forgetFeedHeaders = trx =>
     }))
     .where('feedHeaderSealed', 'is not', null)
     .returning('licenseNumber')
+    .execute();
+
+/** Records when the menu's counts were true, and the time that their source claimed. */
+export const markMenuRefreshed = (
+  trx,
+  id,
+  menuRefreshedAt,
+  menuSourceTime = null,
+) =>
+  trx
+    .updateTable('dispensaries')
+    .set({ menuRefreshedAt, menuSourceTime })
+    .where('id', '=', id)
     .execute();

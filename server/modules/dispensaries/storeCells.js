@@ -1,8 +1,8 @@
 // The kinds of cell in a stores file. Each reader takes a filled cell's text
 // and throws an Error whose message ends the sentence `column "text" ...`.
 import { parseTypedDate } from '../../../rules/calendar.js';
+import { PAY_METHODS } from '../../../rules/vocabulary.js';
 
-const PAYMENT_METHODS = ['cash', 'debit'];
 const HAS_SCHEME = /^[a-z][a-z\d+.-]+:\/\//i;
 
 function refuse(fault) {
@@ -72,7 +72,7 @@ export function readPayments(text) {
     .toLowerCase()
     .match(/\p{L}+/gu)
     ?.filter(word => !/^(and|or|only|cards?)$/.test(word));
-  return words?.length && words.every(word => PAYMENT_METHODS.includes(word))
-    ? PAYMENT_METHODS.filter(method => words.includes(method))
+  return words?.length && words.every(word => PAY_METHODS.includes(word))
+    ? PAY_METHODS.filter(method => words.includes(method))
     : refuse('is not cash, debit or both: write cash, debit');
 }

@@ -1,6 +1,7 @@
 // This process's copy of the stores and their products, for browsing. Confirm never reads it.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
+import { batchesOf } from '../../platform/batches.js';
 import { isoOf } from '../../platform/clock.js';
 import { createProductIndex } from './productIndex.js';
 import {
@@ -40,7 +41,7 @@ function compactProduct(row, store, profile) {
   return product;
 }
 
-export const menuTopicOf = storeId => `menus:${storeId}`;
+const menuTopicOf = storeId => `menus:${storeId}`;
 
 /**
  * An entry is `{store, products}`; `products` is null until someone asks for that menu.
@@ -121,8 +122,7 @@ export function createCatalog({ db, hub, profile, log }) {
     const ids = [...stale];
     stale.clear();
     try {
-      for (let start = 0; start < ids.length; start += STORE_BATCH) {
-        const batch = ids.slice(start, start + STORE_BATCH);
+      for (const batch of batchesOf(ids, STORE_BATCH)) {
         for (const store of await db
           .selectFrom('dispensaries')
           .selectAll()

@@ -1,6 +1,6 @@
 import { MINUTE } from '../../platform/clock.js';
 
-export const FEED_EVERY_MS = 5 * MINUTE;
+const FEED_EVERY_MS = 5 * MINUTE;
 // The feed of a process that dies is taken over when its lease runs out.
 export const FEED_LEASE_MS = MINUTE;
 

@@ -49,7 +49,7 @@ export async function placeHolds(trx, { id, dispensaryId }, lines, change) {
 }
 
 const deleteHolds = trx =>
-  trx.deleteFrom('holds').returning(['productId', 'qty']);
+  trx.deleteFrom('holds').returning(['productId', 'qty', 'soldAt']);
 
 export async function releaseHolds(trx, reservationId, change) {
   const released = await deleteHolds(trx)
@@ -66,12 +66,25 @@ export const markHoldsSold = (trx, reservationId, soldAt) =>
     .where('reservationId', '=', reservationId)
     .execute();
 
+/** Each product remembers the last sale released, which no older count may undo. */
 export async function releaseSoldHolds(trx, storeId, soldBeforeMs, version) {
   const released = await deleteHolds(trx)
     .where('dispensaryId', '=', storeId)
     .where('soldAt', '<=', soldBeforeMs)
     .execute();
   await shiftHeld(trx, released, -1, { version });
+  const lastSales = new Map(
+    released
+      .sort((a, b) => a.soldAt - b.soldAt)
+      .map(hold => [hold.productId, hold.soldAt]),
+  );
+  for (const [id, countedSaleAt] of lastSales) {
+    await trx
+      .updateTable('products')
+      .set({ countedSaleAt })
+      .where('id', '=', id)
+      .execute();
+  }
 }
 
 /** The reservations whose goods the store no longer has enough of. */

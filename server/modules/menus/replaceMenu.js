@@ -1,35 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { batchesOf, overwriting } from '../../platform/batches.js';
 
 const ROWS_PER_STATEMENT = 200;
 
-function* batches(rows) {
-  for (let at = 0; at < rows.length; at += ROWS_PER_STATEMENT) {
-    yield rows.slice(at, at + ROWS_PER_STATEMENT);
-  }
-}
-
 // `held` belongs to reservations: a new row starts at 0 and an old one keeps its own.
 async function upsert(trx, rows) {
-  for (const batch of batches(rows)) {
+  for (const batch of batchesOf(rows, ROWS_PER_STATEMENT)) {
     const columns = Object.keys(batch[0]).filter(name => name !== 'id');
     await trx
       .insertInto('products')
       .values(batch.map(row => ({ ...row, held: 0 })))
-      .onConflict(conflict =>
-        conflict
-          .column('id')
-          .doUpdateSet(eb =>
-            Object.fromEntries(
-              columns.map(name => [name, eb.ref(`excluded.${name}`)]),
-            ),
-          ),
-      )
+      .onConflict(overwriting(columns))
       .execute();
   }
 }
 
 async function retire(trx, ids, { version, now }) {
-  for (const batch of batches(ids)) {
+  for (const batch of batchesOf(ids, ROWS_PER_STATEMENT)) {
     await trx
       .updateTable('products')
       .set({ retired: 1, version, detailVersion: version, updatedAt: now })
@@ -39,11 +26,17 @@ async function retire(trx, ids, { version, now }) {
 }
 
 /**
- * Makes `products` the store's menu, writing only the rows that differ. The
- * store must be locked, and `version` its new menu version. Gives each
- * product's outcome, in order, and the number of products retired.
+ * Makes `products` the store's menu, writing only the rows that differ. The store must be locked,
+ * and `version` its new menu version. The counts include our sales up to `soldUpTo`, so they cannot
+ * raise a product that has sold since. Gives each product's outcome, in order, and how many were
+ * retired and how many kept their lower count.
  */
-export async function replaceMenu(trx, storeId, products, { version, now }) {
+export async function replaceMenu(
+  trx,
+  storeId,
+  products,
+  { version, now, soldUpTo },
+) {
   const rows = await trx
     .selectFrom('products')
     .selectAll()
@@ -51,10 +44,14 @@ export async function replaceMenu(trx, storeId, products, { version, now }) {
     .execute();
   const unseen = new Map(rows.map(row => [row.externalSku, row]));
   const writes = [];
-  const outcomes = products.map(({ onHand, effects, ...rest }) => {
+  let keptLower = 0;
+  const outcomes = products.map(({ onHand: count, effects, ...rest }) => {
     const details = { ...rest, effects: JSON.stringify(effects), retired: 0 };
     const old = unseen.get(details.externalSku);
     unseen.delete(details.externalSku);
+    const hasSoldSince = (old?.countedSaleAt ?? -Infinity) > soldUpTo;
+    const onHand = hasSoldSince ? Math.min(count, old.onHand) : count;
+    keptLower += Number(onHand < count);
     const hasSameDetails =
       old && Object.keys(details).every(name => details[name] === old[name]);
     if (hasSameDetails && old.onHand === onHand) {
@@ -78,5 +75,5 @@ export async function replaceMenu(trx, storeId, products, { version, now }) {
     gone.map(row => row.id),
     { version, now },
   );
-  return { outcomes, retired: gone.length };
+  return { outcomes, retired: gone.length, keptLower };
 }

@@ -1,10 +1,4 @@
-export {
-  eraseAddresses,
-  findAddress,
-  listAddresses,
-  markAddressChecked,
-  presentAddress,
-  saveAddress,
-} from './addresses.js';
+export * from './addresses.js';
 export { importAddresses } from './importing/importAddresses.js';
+export { locate } from './locate.js';
 export { searchPlaces } from './search.js';

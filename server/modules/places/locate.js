@@ -1,4 +1,4 @@
-import { Refusal } from '../../platform/refusal.js';
+import { fieldRefusal, Refusal } from '../../platform/refusal.js';
 import { fullLine, splitUnit, toPlace } from './addressText.js';
 import { addBundledPlaces, findPlace } from './places.js';
 import { zipsOf } from './zipAreas.js';
@@ -9,9 +9,6 @@ const outsideState = ({ name }) =>
     'outside_delivery_area',
     `Outside delivery area. We deliver only in ${name}.`,
   );
-
-const invalid = (field, message) =>
-  new Refusal(422, 'invalid', message, { fields: { [field]: message } });
 
 async function listedPlace({ db }, placeId) {
   const place = await findPlace(db, placeId);
@@ -40,12 +37,12 @@ async function typedPlace({ db, profile, territory }, body) {
     zip,
   });
   if (!place) {
-    throw invalid('line', 'Enter the house number and street.');
+    throw fieldRefusal('line', 'Enter the house number and street.');
   }
   // Someone who types a listed address gets its true position, and no wait for a reviewer.
   const listed = await findPlace(db, place.id);
   if (!listed && !center) {
-    throw invalid(
+    throw fieldRefusal(
       'zip',
       `${zip} is not a ZIP code that we know in ${profile.name}.`,
     );

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { overwriting } from '../../platform/batches.js';
 import { toPlace } from './addressText.js';
 
 const DETAILS = ['line', 'city', 'lat', 'lng'];
@@ -33,15 +34,7 @@ export async function savePlaces(db, places) {
     await db
       .insertInto('places')
       .values(toWrite)
-      .onConflict(conflict =>
-        conflict
-          .column('id')
-          .doUpdateSet(eb =>
-            Object.fromEntries(
-              DETAILS.map(key => [key, eb.ref(`excluded.${key}`)]),
-            ),
-          ),
-      )
+      .onConflict(overwriting(DETAILS))
       .execute();
   }
   return outcomes;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { foldText } from '../../../rules/searchText.js';
+import { descendingFrom } from '../../platform/paging.js';
 import { readOrders, selectOrders } from './orders.js';
 
 export const searchTextOf = (code, items) =>
@@ -30,14 +31,7 @@ export function pastOrders(db, filters, { asOf, before, limit }) {
     // Adding 0 keeps the planner on the index that is already in slot order.
     query = query.where(sql`"closedRevision" + 0`, '<=', asOf);
   }
-  if (before) {
-    query = query.where(eb =>
-      eb(eb.refTuple('slotStart', 'id'), '<', eb.tuple(...before)),
-    );
-  }
-  return readOrders(
-    query.orderBy('slotStart', 'desc').orderBy('id', 'desc').limit(limit),
-  );
+  return readOrders(descendingFrom(query, 'slotStart', before).limit(limit));
 }
 
 export const recentSlotStarts = async (db, userId, limit) => {

@@ -1,5 +1,6 @@
 // An "order" is a reservation's row with its receipt and timeline parsed.
 import { OPEN_STATUSES } from '../../../rules/statusMoves.js';
+import { ascendingFrom } from '../../platform/paging.js';
 import { prepared, preparedOne } from '../../platform/prepared.js';
 
 /** The `closedRevision` of an order that has not closed. */
@@ -15,7 +16,7 @@ export const toOrder = row =>
     timeline: JSON.parse(row.timeline),
   };
 
-export const toColumns = ({ receipt, timeline, ...plain }) => ({
+const toColumns = ({ receipt, timeline, ...plain }) => ({
   ...plain,
   receipt: JSON.stringify(receipt),
   timeline: JSON.stringify(timeline),
@@ -111,17 +112,10 @@ export const overdueOrderIds = (db, slotsBefore) =>
 
 export const openOrdersOfStore = (db, storeId, { status, after, limit }) =>
   readOrders(
-    selectOrders(db)
+    ascendingFrom(selectOrders(db), 'slotStart', after)
       .where('goods', '=', 'held')
       .where('dispensaryId', '=', storeId)
       .where('status', '=', status)
-      .$if(Boolean(after), query =>
-        query.where(eb =>
-          eb(eb.refTuple('slotStart', 'id'), '>', eb.tuple(...after)),
-        ),
-      )
-      .orderBy('slotStart')
-      .orderBy('id')
       .limit(limit),
   );
 

@@ -1,5 +1,6 @@
 // A review belongs to a product key, so it follows the product across batches and stores.
 import { randomUUID } from 'node:crypto';
+import { descendingFrom } from '../../platform/paging.js';
 
 const reviewsOf = (db, productKey) =>
   db.selectFrom('reviews').where('productKey', '=', productKey);
@@ -12,15 +13,8 @@ export const findOwnReview = (db, userId, productKey) =>
 
 /** Newest first, after the position `[createdAt, id]`. */
 export const listReviews = (db, productKey, before, limit) =>
-  reviewsOf(db, productKey)
+  descendingFrom(reviewsOf(db, productKey), 'createdAt', before)
     .selectAll()
-    .$if(Boolean(before), query =>
-      query.where(eb =>
-        eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...before)),
-      ),
-    )
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
     .limit(limit)
     .execute();
 

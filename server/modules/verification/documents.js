@@ -1,12 +1,15 @@
 // ID submissions and medical cards share a life: pending, then decided, and in the end retired.
 
 import { randomUUID } from 'node:crypto';
-import { z } from 'zod';
 import { DAY } from '../../platform/clock.js';
-import { PAGE_SIZE, pageOf, readCursor } from '../../platform/paging.js';
+import {
+  ascendingFrom,
+  PAGE_SIZE,
+  pageOf,
+  readCursor,
+  timePosition,
+} from '../../platform/paging.js';
 import { prepared } from '../../platform/prepared.js';
-
-const queuePosition = z.tuple([z.int(), z.uuid()]);
 
 /** Retired documents are `replaced`, `rejected`, `revoked` or `removed`. */
 export const isInUse = status => status === 'pending' || status === 'approved';
@@ -58,16 +61,9 @@ function documentsIn(table) {
   }
 
   async function queue(db, cursor) {
-    const after = readCursor(cursor, queuePosition);
-    const rows = await all(db)
+    const after = readCursor(cursor, timePosition);
+    const rows = await ascendingFrom(all(db), 'createdAt', after)
       .where('status', '=', 'pending')
-      .$if(Boolean(after), query =>
-        query.where(eb =>
-          eb(eb.refTuple('createdAt', 'id'), '>', eb.tuple(...after)),
-        ),
-      )
-      .orderBy('createdAt')
-      .orderBy('id')
       .limit(PAGE_SIZE + 1)
       .execute();
     return pageOf(rows, row => [row.createdAt, row.id]);

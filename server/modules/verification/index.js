@@ -1,5 +1,6 @@
 import { medicalCards } from './documents.js';
 
+export { expiringCards, expiringIds, findApprovedUsers } from './approved.js';
 export {
   eraseVerification,
   forgetSealedDocuments,

@@ -20,7 +20,7 @@ import {
 import { reviewedCards } from '../../modules/verification/index.js';
 import { DAY } from '../../platform/clock.js';
 import { transact } from '../../platform/database.js';
-import { Refusal } from '../../platform/refusal.js';
+import { fieldRefusal, Refusal } from '../../platform/refusal.js';
 
 const BOOKABLE_DAYS = MAX_LEAD_MS / DAY + 1;
 const MAX_NOTED = 200;
@@ -114,8 +114,10 @@ export const notePurchase = (context, userId, { date, flowerEquivG, note }) =>
       );
     }
     if (date > today || date < earliestCountedDate(today, context.profile)) {
-      const message = `Choose a day within the last ${context.profile.limits.medicalWindowDays} days.`;
-      throw new Refusal(422, 'invalid', message, { fields: { date: message } });
+      throw fieldRefusal(
+        'date',
+        `Choose a day within the last ${context.profile.limits.medicalWindowDays} days.`,
+      );
     }
     if ((await usageEntries(trx, context, userId)).length >= MAX_NOTED) {
       throw new Refusal(

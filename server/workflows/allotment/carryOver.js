@@ -1,7 +1,6 @@
 // Deleting an account and signing up again resets no limit.
 import {
   addOtherPurchase,
-  claimCarriedPurchases,
   eraseOtherPurchases,
   usageByDay,
 } from '../../modules/reservations/index.js';
@@ -18,16 +17,5 @@ export async function carryPurchases(trx, context, { id, licenseHash }) {
       date,
       flowerMg,
     });
-  }
-}
-
-export async function adoptCarriedPurchases(
-  trx,
-  _context,
-  userId,
-  licenseHash,
-) {
-  if (licenseHash) {
-    await claimCarriedPurchases(trx, userId, licenseHash);
   }
 }

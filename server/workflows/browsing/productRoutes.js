@@ -5,7 +5,7 @@ import {
   MENU_TYPES,
   STRAIN_TYPES,
 } from '../../../rules/vocabulary.js';
-import { productSchema } from '../../modules/menus/products.js';
+import { productSchema } from '../../modules/menus/index.js';
 import { ANY_USER } from '../../platform/access.js';
 import { asJson, idParams } from '../../platform/http.js';
 import { cursorQuery, listOf } from '../../platform/paging.js';

@@ -3,7 +3,7 @@ import { isMenuOld } from '../../../rules/freshness.js';
 import { isLicensedOn } from '../../../rules/licensing.js';
 import { offersFor, unitPriceOf } from '../../../rules/offers.js';
 import { findStore } from '../../modules/dispensaries/index.js';
-import { findProduct, presentProduct } from '../../modules/menus/products.js';
+import { findProduct, presentProduct } from '../../modules/menus/index.js';
 import {
   PAGE_SIZE,
   pageOf,

@@ -3,10 +3,10 @@ import { addDays } from '../../../rules/calendar.js';
 import { scheduleOf } from '../../../rules/hours.js';
 import { describeDay } from '../../../rules/localTime.js';
 import { labelPeriods, WEEKDAYS } from '../../../rules/periods.js';
+import { PAY_METHODS } from '../../../rules/vocabulary.js';
 import { cachedPerStore, hoursOf } from '../../modules/dispensaries/index.js';
 
 const HOLIDAY_NOTICE_DAYS = 60;
-const USUAL_PAYMENTS = ['cash', 'debit'];
 
 const DAY_LABELS = {
   mon: 'Monday',
@@ -64,7 +64,7 @@ function detailsOf(store, zone, today) {
     website: store.website,
     parking: store.parking,
     accessibility: store.accessibility,
-    payments: JSON.parse(store.payments) ?? USUAL_PAYMENTS,
+    payments: JSON.parse(store.payments) ?? PAY_METHODS,
     deliveryRadiusKm: store.deliveryRadiusKm,
     hours: times.hours,
     weekHours: weekHoursOf(times),

@@ -1,12 +1,12 @@
 import { deliversTo, distanceKm } from '../../../rules/deliveryArea.js';
-import { isLicensedOn } from '../../../rules/licensing.js';
+import { isLicensedOn, takesReservations } from '../../../rules/licensing.js';
 import { readClock, remembered } from '../../../rules/localTime.js';
 import { slotAt } from '../../../rules/slots.js';
 import {
   bookableSlots,
   firstBookableSlot,
 } from '../../modules/dispensaries/index.js';
-import { fullSlots } from '../../modules/reservations/slotBookings.js';
+import { fullSlots } from '../../modules/reservations/index.js';
 import { isoOf } from '../../platform/clock.js';
 import { found } from '../../platform/refusal.js';
 import { readyDetails } from './storeDetails.js';
@@ -16,11 +16,6 @@ const LIST_END = Buffer.from('],"next":null}');
 const COMMA = Buffer.from(',');
 
 const compareNames = new Intl.Collator('en-US').compare;
-
-const takesReservations = store =>
-  store.hours !== null &&
-  store.deliveryRadiusKm > 0 &&
-  store.menuRefreshedAt !== null;
 
 const presentSlot = slot => ({ ...slot, start: isoOf(slot.start) });
 

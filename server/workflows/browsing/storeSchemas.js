@@ -1,37 +1,16 @@
 import { z } from 'zod';
 import { LICENSE_TYPES } from '../../../rules/licensing.js';
 import { WEEKDAYS } from '../../../rules/periods.js';
+import { instant, optionalText } from '../../../rules/schemas/common.js';
+import { PAY_METHODS } from '../../../rules/vocabulary.js';
+import { slotSchema } from '../orders/schemas.js';
 
-const instant = z.iso.datetime();
 const date = z.iso.date();
 const weekday = z.enum(WEEKDAYS);
-const optionalText = z.string().nullable();
-
-const degrees = most =>
-  z
-    .string()
-    .trim()
-    .min(1)
-    .pipe(z.coerce.number().min(-most).max(most))
-    .optional();
-
-export const positionQuery = z
-  .object({ lat: degrees(90), lng: degrees(180) })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    path: ['lat'],
-    message: 'Send both lat and lng, or neither.',
-  });
 
 export const slotsQuery = z.object({ includeFull: z.stringbool().optional() });
 
-const slot = z.object({
-  start: instant,
-  date,
-  dayLabel: z.string(),
-  timeLabel: z.string(),
-});
-
-export const slotSchema = slot.extend({ full: z.boolean() });
+export const offeredSlotSchema = slotSchema.extend({ full: z.boolean() });
 
 const schedule = z.object({
   days: z.array(
@@ -62,7 +41,7 @@ export const storeSchema = z.object({
   website: optionalText,
   parking: optionalText,
   accessibility: optionalText,
-  payments: z.array(z.enum(['cash', 'debit'])),
+  payments: z.array(z.enum(PAY_METHODS)),
   deliveryRadiusKm: z.number().nullable(),
   hours: z
     .record(weekday, z.array(z.object({ open: z.string(), close: z.string() })))
@@ -88,6 +67,6 @@ export const storeSchema = z.object({
   distanceKm: z.number().nullable(),
   deliversToYou: z.boolean().nullable(),
   takesReservations: z.boolean(),
-  nextSlot: slot.extend({ startLabel: z.string() }).nullable(),
+  nextSlot: slotSchema.extend({ startLabel: z.string() }).nullable(),
   menuRefreshedAt: instant.nullable(),
 });

@@ -8,7 +8,7 @@ import {
   usageEntries,
 } from '../../modules/reservations/index.js';
 import { reviewedCards } from '../../modules/verification/index.js';
-import { Refusal } from '../../platform/refusal.js';
+import { fieldRefusal, Refusal } from '../../platform/refusal.js';
 import { decideSale } from '../handover/deciding.js';
 import { moveOrder, requireMove, withOrder } from '../orders/moving.js';
 import { visibleTo } from '../orders/presenting.js';
@@ -71,11 +71,10 @@ async function pickUp({ trx, context, order, customer }) {
   }
 }
 
+// Staff may leave the reason out, but a blank one is a slip.
 function cancel({ actor }, { reason }) {
-  if (!reason && actor.role !== 'customer') {
-    throw new Refusal(422, 'invalid', 'Give the customer a reason.', {
-      fields: { reason: 'Give a reason.' },
-    });
+  if (reason === '' && actor.role !== 'customer') {
+    throw fieldRefusal('reason', 'Give the customer a reason.');
   }
   return { reason };
 }

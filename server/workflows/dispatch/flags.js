@@ -4,7 +4,7 @@ import { SLOT_MS } from '../../../rules/slots.js';
 import { isOpen, mustGoBack } from '../../../rules/statusMoves.js';
 import { listStaff } from '../../modules/accounts/index.js';
 import { isWithinDeliveryHours } from '../../modules/dispensaries/index.js';
-import { shortReservationIds } from '../../modules/menus/holds.js';
+import { shortReservationIds } from '../../modules/menus/index.js';
 import { unresolvedDoorReports } from '../../modules/reservations/index.js';
 import { MINUTE } from '../../platform/clock.js';
 

@@ -14,7 +14,6 @@ import { assignDriver, listDrivers } from './assigning.js';
 import { readBoard, readBoardRow } from './board.js';
 import { changeStatus } from './changingStatus.js';
 import { FLAGS } from './flags.js';
-import { answerAsStore, listStoreOrders } from './storeOrders.js';
 
 const reportSchema = z.strictObject({
   id: z.string(),
@@ -119,37 +118,5 @@ export function dispatchRoutes(app, context) {
       },
     },
     ({ user, params }) => readBoardRow(context, user, params.id),
-  );
-
-  app.get(
-    '/store/orders',
-    {
-      config: { access: ['store'] },
-      schema: {
-        summary:
-          'The store’s new orders, or those it has accepted and not yet handed to a driver',
-        querystring: cursorQuery.extend({
-          status: z.enum(['requested', 'confirmed']).default('requested'),
-        }),
-        response: { 200: listOf(reservationSchema) },
-      },
-    },
-    ({ user, query }) => listStoreOrders(context, user, query),
-  );
-
-  app.post(
-    '/store/orders/:id/accept',
-    actionOnOrder(['store'], 'Accept an order'),
-    acting((store, orderId) =>
-      answerAsStore(context, store, orderId, { status: 'confirmed' }),
-    ),
-  );
-
-  app.post(
-    '/store/orders/:id/decline',
-    actionOnOrder(['store'], 'Decline an order', z.object({ reason })),
-    acting((store, orderId, body) =>
-      answerAsStore(context, store, orderId, { ...body, status: 'cancelled' }),
-    ),
   );
 }

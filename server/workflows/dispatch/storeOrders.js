@@ -1,9 +1,7 @@
 // A store's own orders, fetched and answered with its key.
-import { z } from 'zod';
-import { id as idText } from '../../../rules/schemas/common.js';
 import { findStore } from '../../modules/dispensaries/index.js';
 import { openOrdersOfStore } from '../../modules/reservations/index.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { pageOf, readCursor, timePosition } from '../../platform/paging.js';
 import { withOrder } from '../orders/moving.js';
 import { presentOrdersTo, visibleTo } from '../orders/presenting.js';
 import { applyStatus } from './changingStatus.js';
@@ -24,7 +22,7 @@ async function withoutFlagged(db, context, storeId, orders) {
 }
 
 export async function listStoreOrders(context, store, { status, cursor }) {
-  const after = readCursor(cursor, z.tuple([z.int(), idText]));
+  const after = readCursor(cursor, timePosition);
   const orders = await openOrdersOfStore(context.db, store.id, {
     status,
     after,

@@ -22,7 +22,7 @@ import { eraseReviews } from '../../modules/reviews/index.js';
 import { eraseVerification } from '../../modules/verification/index.js';
 import { unlinkAuditTrail } from '../../platform/audit.js';
 import { transact } from '../../platform/database.js';
-import { found, Refusal } from '../../platform/refusal.js';
+import { fieldRefusal, found } from '../../platform/refusal.js';
 import { carryPurchases } from '../allotment/carryOver.js';
 import { cancelOpenReservations } from '../reserving/cancelling.js';
 
@@ -68,10 +68,11 @@ export async function deleteAccount(context, userId, password, ip) {
   if (
     !(await guessPassword(context, { user, email: user.email, password, ip }))
   ) {
-    const message = 'That is not your password.';
-    throw new Refusal(422, 'wrong_password', message, {
-      fields: { password: message },
-    });
+    throw fieldRefusal(
+      'password',
+      'That is not your password.',
+      'wrong_password',
+    );
   }
   await transact(context.db, async trx => {
     const customer = await lockCaller(trx, userId);

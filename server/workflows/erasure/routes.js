@@ -14,6 +14,9 @@ export function erasureRoutes(app, context) {
       },
     },
     async ({ user, body, ip }) =>
-      presentUser(await deleteAccount(context, user.id, body.password, ip)),
+      presentUser(
+        context,
+        await deleteAccount(context, user.id, body.password, ip),
+      ),
   );
 }

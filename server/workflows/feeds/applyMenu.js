@@ -1,30 +1,38 @@
 import { flowerMgOf } from '../../../rules/limits.js';
-import { lockStore } from '../../modules/dispensaries/index.js';
-import { markMenuRefreshed } from '../../modules/dispensaries/menuRefresh.js';
-import { releaseSoldHolds } from '../../modules/menus/holds.js';
-import { MenuReport } from '../../modules/menus/menuReport.js';
-import { readMenu } from '../../modules/menus/reading/readMenu.js';
-import { replaceMenu } from '../../modules/menus/replaceMenu.js';
+import {
+  lockStore,
+  markMenuRefreshed,
+} from '../../modules/dispensaries/index.js';
+import {
+  MenuReport,
+  readMenu,
+  releaseSoldHolds,
+  replaceMenu,
+} from '../../modules/menus/index.js';
 import { MINUTE } from '../../platform/clock.js';
 import { afterCommit, transact } from '../../platform/database.js';
 import { FileError } from '../../platform/tables.js';
 
 const TILL_LAG_MS = 5 * MINUTE;
 
-/** An older count could bring back stock that has since been sold. */
-export class OlderSourceError extends FileError {
-  constructor(clock, sourceTime, menuTime) {
-    super(
-      `This menu, from ${clock.labelOf(sourceTime)}, is older than the one in place, from ${clock.labelOf(menuTime)}.`,
-    );
-  }
+/** A source dated in the future counts from when it was first read, so that it too can stall. */
+function timeOfCounts(store, claimed, now) {
+  const isSameSource = claimed !== null && claimed === store.menuSourceTime;
+  return Math.min(isSameSource ? store.menuRefreshedAt : (claimed ?? now), now);
 }
 
 /**
- * Replaces a store's menu with CSV or JSON bytes, whose counts were true at
- * `sourceTime`. Gives the report, or throws a FileError and changes nothing.
+ * Replaces a store's menu with CSV or JSON bytes, whose counts were true at `sourceTime`, or else
+ * now. One older than the menu in place needs `mayBeOlder`, and leaves the menu's time alone.
+ * Gives the report, or throws a FileError and changes nothing.
  */
-export async function applyMenu(context, storeId, bytes, { sourceTime } = {}) {
+export async function applyMenu(
+  context,
+  storeId,
+  bytes,
+  { sourceTime, mayBeOlder } = {},
+) {
+  const claimed = sourceTime === undefined ? null : Math.floor(sourceTime);
   const { db, clock, profile, catalog } = context;
   const report = new MenuReport();
   const products = await readMenu(bytes, {
@@ -32,24 +40,29 @@ export async function applyMenu(context, storeId, bytes, { sourceTime } = {}) {
     isAmountKnown: product => flowerMgOf(product, profile) !== null,
   });
   await transact(db, async trx => {
-    const { menuVersion: version, menuRefreshedAt } = await lockStore(
-      trx,
-      storeId,
-    );
+    const store = await lockStore(trx, storeId);
+    const { menuVersion: version, menuRefreshedAt } = store;
     const now = clock.now();
-    const asOf = Math.min(Math.floor(sourceTime ?? now), now);
+    const asOf = timeOfCounts(store, claimed, now);
     // A time that is still to come means that the machine's clock was set back.
-    if (menuRefreshedAt > asOf && menuRefreshedAt <= now) {
-      throw new OlderSourceError(clock, asOf, menuRefreshedAt);
+    const isOlder = menuRefreshedAt > asOf && menuRefreshedAt <= now;
+    if (isOlder && !mayBeOlder) {
+      throw new FileError(
+        `This menu, from ${clock.labelOf(asOf)}, is older than the one in place, from ${clock.labelOf(menuRefreshedAt)}.`,
+      );
     }
-    const { outcomes, retired } = await replaceMenu(trx, storeId, products, {
+    const soldUpTo = asOf - TILL_LAG_MS;
+    const { outcomes, ...counts } = await replaceMenu(trx, storeId, products, {
       version,
       now,
+      soldUpTo: isOlder ? soldUpTo : Infinity,
     });
-    await releaseSoldHolds(trx, storeId, asOf - TILL_LAG_MS, version);
-    await markMenuRefreshed(trx, storeId, asOf);
+    await releaseSoldHolds(trx, storeId, soldUpTo, version);
+    if (!isOlder) {
+      await markMenuRefreshed(trx, storeId, asOf, claimed);
+    }
     outcomes.forEach(outcome => report.count(outcome));
-    report.retired = retired;
+    Object.assign(report, counts);
     afterCommit(trx, () => catalog.touch(storeId));
   });
   return report;

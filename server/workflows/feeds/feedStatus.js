@@ -2,9 +2,8 @@ import { z } from 'zod';
 import { isMenuOld } from '../../../rules/freshness.js';
 import { isLicensedOn } from '../../../rules/licensing.js';
 import { instant } from '../../../rules/schemas/common.js';
-import { listStores } from '../../modules/dispensaries/index.js';
-import { isFeedFile } from '../../modules/dispensaries/storeCells.js';
-import { feedRecords } from '../../modules/menus/feeds.js';
+import { isFeedFile, listStores } from '../../modules/dispensaries/index.js';
+import { feedRecords } from '../../modules/menus/index.js';
 import { isoOf } from '../../platform/clock.js';
 
 const WORST_FIRST = ['failing', 'stale', 'waiting', 'ok', 'none'];

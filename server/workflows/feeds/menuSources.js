@@ -1,6 +1,6 @@
 // Messages here reach the reviewer, so none repeats an address, a path or a header.
 import { readFile, stat } from 'node:fs/promises';
-import { checkMenuSize } from '../../modules/menus/reading/readMenu.js';
+import { checkMenuSize } from '../../modules/menus/index.js';
 import { FileError } from '../../platform/tables.js';
 
 const MOST_REDIRECTS = 5;

@@ -1,12 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isLicensedOn } from '../../../rules/licensing.js';
-import { listStores } from '../../modules/dispensaries/index.js';
-import { isFeedFile } from '../../modules/dispensaries/storeCells.js';
+import { isFeedFile, listStores } from '../../modules/dispensaries/index.js';
 import {
   claimDueFeeds,
   recordFeedError,
   recordFeedSuccess,
-} from '../../modules/menus/feeds.js';
+} from '../../modules/menus/index.js';
 import { FileError } from '../../platform/tables.js';
 import { applyMenu } from './applyMenu.js';
 import { downloadMenu, readMenuFile } from './menuSources.js';

@@ -2,7 +2,7 @@ import { isBirthDate } from '../../../rules/age.js';
 import { judgeSale } from '../../../rules/handover.js';
 import { standingOn } from '../../../rules/standing.js';
 import { reviewedCards } from '../../modules/verification/index.js';
-import { Refusal } from '../../platform/refusal.js';
+import { fieldRefusal, Refusal } from '../../platform/refusal.js';
 
 const MISSING = {
   card_check_required: 'A medical order needs its registry card checked.',
@@ -33,8 +33,7 @@ export async function examineSale({ trx, context, order, customer }, sale, at) {
 /** The move that a sale leads to: completed, or refused when the ID fails. */
 export async function decideSale(step, sale, at) {
   if (!isBirthDate(sale.idDob, step.context.clock.dateOf(at))) {
-    const message = 'That is not a date of birth.';
-    throw new Refusal(422, 'invalid', message, { fields: { idDob: message } });
+    throw fieldRefusal('idDob', 'That is not a date of birth.');
   }
   const { failures, missing } = await examineSale(step, sale, at);
   if (failures.length > 0) {

@@ -4,7 +4,7 @@ import {
   markHoldsSold,
   placeHolds,
   releaseHolds,
-} from '../../modules/menus/holds.js';
+} from '../../modules/menus/index.js';
 import { afterCommit } from '../../platform/database.js';
 
 /** Locks a store for a change to its stock or slots, and gives its row. */

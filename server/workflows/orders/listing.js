@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { id } from '../../../rules/schemas/common.js';
 import { isOpen } from '../../../rules/statusMoves.js';
 import { findUser } from '../../modules/accounts/index.js';
 import {
@@ -8,13 +7,18 @@ import {
   pastOrders,
 } from '../../modules/reservations/index.js';
 import { DAY } from '../../platform/clock.js';
-import { pageOf, readCursor, wholeList } from '../../platform/paging.js';
+import {
+  pageOf,
+  readCursor,
+  timePosition,
+  wholeList,
+} from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 
 const HISTORY_PAGE = 20;
 const position = z.object({
   asOf: z.int().optional(),
-  before: z.tuple([z.int(), id]),
+  before: timePosition,
 });
 
 async function pastPage(db, filters, { asOf, before }) {

@@ -35,6 +35,11 @@ export const presentSlot = ({ profile }, start) => ({
   start: isoOf(start),
 });
 
+export const presentItem = (order, item) => ({
+  reservationId: order.id,
+  ...item,
+});
+
 const reasonIf = (order, status) =>
   order.status === status ? order.reason : null;
 
@@ -63,6 +68,7 @@ export function presentOrder(context, order) {
     slotStart: isoOf(order.slotStart),
     slot: presentSlot(context, order.slotStart),
     ...order.receipt,
+    items: order.receipt.items.map(item => presentItem(order, item)),
     flowerEquivG: gramsOf(order.flowerMg),
     subtotalCents: order.subtotalCents,
     taxCents: order.taxCents,

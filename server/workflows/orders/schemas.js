@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { instant } from '../../../rules/schemas/common.js';
+import { instant, optionalText } from '../../../rules/schemas/common.js';
 import { STATUSES } from '../../../rules/statusMoves.js';
 import { PAY_METHODS, PROGRAMS } from '../../../rules/vocabulary.js';
-import { productSchema } from '../../modules/menus/products.js';
+import { productSchema } from '../../modules/menus/index.js';
 import { idParams } from '../../platform/http.js';
 
-const optionalText = z.string().nullable();
 const point = { lat: z.number(), lng: z.number() };
 const happening = {
   actor: z.enum(['customer', 'driver', 'reviewer', 'store', 'system']),
@@ -48,6 +47,7 @@ export const KEPT_OF_PRODUCT = [
 
 export const itemSchema = z.strictObject({
   id: z.string(),
+  reservationId: z.string(),
   productId: z.string(),
   nameSnapshot: z.string(),
   priceCentsSnapshot: z.int(),

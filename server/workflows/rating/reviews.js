@@ -1,7 +1,5 @@
-import { z } from 'zod';
-import { id } from '../../../rules/schemas/common.js';
 import { lockCaller } from '../../modules/accounts/index.js';
-import { findProduct } from '../../modules/menus/products.js';
+import { findProduct } from '../../modules/menus/index.js';
 import { hasBought } from '../../modules/reservations/index.js';
 import {
   findOwnReview,
@@ -11,12 +9,18 @@ import {
 } from '../../modules/reviews/index.js';
 import { isoOf } from '../../platform/clock.js';
 import { transact } from '../../platform/database.js';
-import { PAGE_SIZE, pageOf, readCursor } from '../../platform/paging.js';
+import {
+  PAGE_SIZE,
+  pageOf,
+  readCursor,
+  timePosition,
+} from '../../platform/paging.js';
 import { found, Refusal } from '../../platform/refusal.js';
 
-// No author is named: a review must not show who buys cannabis.
-const present = ({ clock }, row) => ({
+// Only its author learns whose it is: a review must not show who buys cannabis.
+const present = ({ clock }, row, viewerId) => ({
   id: row.id,
+  userId: row.userId === viewerId ? viewerId : null,
   productId: row.productId,
   rating: row.rating,
   text: row.text,
@@ -30,17 +34,17 @@ export async function readReviews(context, userId, productId, cursor) {
   const rows = await listReviews(
     db,
     productKey,
-    readCursor(cursor, z.tuple([z.int(), id])),
+    readCursor(cursor, timePosition),
     PAGE_SIZE + 1,
   );
   const { items, next } = pageOf(rows, last => [last.createdAt, last.id]);
   const own = await findOwnReview(db, userId, productKey);
   return {
-    items: items.map(row => present(context, row)),
+    items: items.map(row => present(context, row, userId)),
     next,
     ...(await ratingOf(db, productKey)),
     canReview: await hasBought(db, userId, productKey),
-    own: own ? present(context, own) : null,
+    own: own ? present(context, own, userId) : null,
   };
 }
 
@@ -65,5 +69,5 @@ export const writeReview = (context, userId, review) =>
       productKey,
       createdAt: context.clock.now(),
     });
-    return { isNew, review: present(context, row) };
+    return { isNew, review: present(context, row, userId) };
   });

@@ -8,6 +8,7 @@ import { readReviews, writeReview } from './reviews.js';
 
 const shownReview = z.strictObject({
   id: z.string(),
+  userId: z.string().nullable().describe('Null unless it is your own.'),
   productId: z.string(),
   rating: z.int(),
   text: z.string(),

@@ -1,6 +1,6 @@
 import { isLicensedOn } from '../../../rules/licensing.js';
 import { obstacleTo } from '../../../rules/reorder.js';
-import { standingOn } from '../../../rules/standing.js';
+import { isPatientAt } from '../../../rules/standing.js';
 import { listPurchases } from '../../modules/reservations/index.js';
 import { reviewedCards } from '../../modules/verification/index.js';
 
@@ -15,7 +15,7 @@ export async function listBuyAgain({ db, clock, catalog }, userId) {
   const items = [];
   for (const { dispensaryId, variantKey, times } of purchases) {
     const { store, products } = await catalog.menu(dispensaryId);
-    const isPatient = standingOn(cards, today, store).program === 'medical';
+    const isPatient = isPatientAt(cards, today, store);
     const product = [...products.values()].find(
       listed =>
         listed.variantKey === variantKey && !obstacleTo(listed, isPatient),

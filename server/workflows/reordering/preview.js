@@ -1,7 +1,7 @@
 import { deliversTo, distanceKm } from '../../../rules/deliveryArea.js';
 import { isLicensedOn, takesReservations } from '../../../rules/licensing.js';
 import { rebuildLines, usualHourOf } from '../../../rules/reorder.js';
-import { standingOn } from '../../../rules/standing.js';
+import { isPatientAt, standingOn } from '../../../rules/standing.js';
 import { findUser } from '../../modules/accounts/index.js';
 import { bookableSlots } from '../../modules/dispensaries/index.js';
 import { listAddresses, presentAddress } from '../../modules/places/index.js';
@@ -10,7 +10,7 @@ import {
   recentSlotStarts,
 } from '../../modules/reservations/index.js';
 import { found } from '../../platform/refusal.js';
-import { presentSlot, visibleTo } from '../orders/presenting.js';
+import { presentItem, presentSlot, visibleTo } from '../orders/presenting.js';
 import { customerFacts, placed, storeFacts } from '../reserving/facts.js';
 import { firstSlotWithRoom, freeSlots } from '../reserving/problems.js';
 import { presentQuote } from '../reserving/quoting.js';
@@ -25,9 +25,6 @@ function storeStatusOf(context, store) {
     ? 'delivering'
     : 'not_delivering';
 }
-
-const isPatientAt = ({ clock }, cards, store) =>
-  standingOn(cards, clock.today(), store).program === 'medical';
 
 /** Lines that lead to one listing become one line of the cart. */
 function cartLinesOf(lines) {
@@ -62,7 +59,7 @@ async function storeWithEverything(context, order, address, cards) {
       order.receipt.items,
       listings.filter(product => product.dispensaryId === candidate.id),
       {
-        isPatient: isPatientAt(context, cards, candidate),
+        isPatient: isPatientAt(cards, context.clock.today(), candidate),
       },
     ).every(
       ({ item, qty, choices }) =>
@@ -105,12 +102,12 @@ async function usualSlot(context, facts) {
   );
 }
 
-const presentLine = ({ item, ...line }) => ({
+const presentLine = (order, { item, ...line }) => ({
   ...line,
   productId: line.product?.id ?? item.productId,
   priceCents: line.product?.priceCents ?? item.priceCentsSnapshot,
   change: line.changes[0],
-  previous: item,
+  previous: presentItem(order, item),
 });
 
 /** `storeId` rebuilds the order at another store than its own. */
@@ -132,7 +129,7 @@ export async function previewReorder(context, user, orderId, storeId) {
     order.receipt.items,
     isDelivering ? [...products.values()] : [],
     {
-      isPatient: isPatientAt(context, own.cards, store),
+      isPatient: isPatientAt(own.cards, context.clock.today(), store),
     },
   ).map(line =>
     isDelivering ? line : { ...line, reason: 'store_unavailable' },
@@ -160,7 +157,7 @@ export async function previewReorder(context, user, orderId, storeId) {
   const needsOtherStore = address && !(isWhole && deliversTo(store, address));
 
   return {
-    items: lines.map(presentLine),
+    items: lines.map(line => presentLine(order, line)),
     next: null,
     store: { id: store.id, name: store.name, status: storeStatus },
     address: address ? presentAddress(address) : null,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CHANGES, UNAVAILABLE_REASONS } from '../../../rules/reorder.js';
 import { id } from '../../../rules/schemas/common.js';
-import { productSchema } from '../../modules/menus/products.js';
+import { productSchema } from '../../modules/menus/index.js';
 import { idParams } from '../../platform/http.js';
 import { listOf } from '../../platform/paging.js';
 import { itemSchema, slotSchema } from '../orders/schemas.js';

@@ -2,7 +2,7 @@ import { hash, randomInt, randomUUID } from 'node:crypto';
 import { gramsOf } from '../../../rules/limits.js';
 import { flowerMgOfLines, quoteFor } from '../../../rules/quote.js';
 import { lockCaller } from '../../modules/accounts/index.js';
-import { placeHolds } from '../../modules/menus/holds.js';
+import { placeHolds } from '../../modules/menus/index.js';
 import {
   findOrderByKey,
   insertOrder,

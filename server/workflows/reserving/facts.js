@@ -1,7 +1,7 @@
 // Reads what rules/quote.js needs to know.
 import { takesReservations } from '../../../rules/licensing.js';
 import { bookableSlots } from '../../modules/dispensaries/index.js';
-import { findProducts, presentProduct } from '../../modules/menus/products.js';
+import { findProducts, presentProduct } from '../../modules/menus/index.js';
 import { findAddress } from '../../modules/places/index.js';
 import { slotTaken, usageByDay } from '../../modules/reservations/index.js';
 import { reviewedCards } from '../../modules/verification/index.js';

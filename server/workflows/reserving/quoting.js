@@ -14,7 +14,7 @@ import {
 import { firstSlotWithRoom, withWaysOut } from './problems.js';
 
 /** Before a slot is chosen, a cart is judged on the first delivery day that has room for it. */
-export function likelyDate(context, facts) {
+function likelyDate(context, facts) {
   const slots = bookableSlots(context, facts.store);
   return (
     (firstSlotWithRoom(facts, slots) ?? slots[0])?.date ?? context.clock.today()

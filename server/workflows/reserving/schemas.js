@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PROBLEM_CODES } from '../../../rules/quote.js';
 import { STANDING_REASONS } from '../../../rules/standing.js';
 import { PROGRAMS } from '../../../rules/vocabulary.js';
-import { productSchema } from '../../modules/menus/products.js';
+import { productSchema } from '../../modules/menus/index.js';
 import { slotSchema, taxSchema } from '../orders/schemas.js';
 
 const problemSchema = z.strictObject({

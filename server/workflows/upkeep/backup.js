@@ -2,7 +2,7 @@ import { chmod, copyFile, mkdir, rename, rm, stat } from 'node:fs/promises';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { createSessions } from '../../modules/accounts/sessions.js';
+import { createSessions } from '../../modules/accounts/index.js';
 import { outdateCachedStores } from '../../modules/dispensaries/index.js';
 import { audit } from '../../platform/audit.js';
 import {

@@ -1,3 +1,4 @@
+import { milligramsOf } from '../../../rules/limits.js';
 import { updateUser } from '../../modules/accounts/index.js';
 import { notify } from '../../modules/notifications/index.js';
 import {
@@ -8,8 +9,6 @@ import { cancelOpenReservations } from '../reserving/cancelling.js';
 import { requireUnexpired } from './cardSubmitting.js';
 import { MESSAGES } from './messages.js';
 import { refuseDuplicate, reviewerActionsOn } from './reviewing.js';
-
-const milligramsOf = grams => grams && Math.round(grams * 1000);
 
 async function approve(
   { trx, context, customer, document, decide },

@@ -5,16 +5,13 @@ import {
   reencodePhotos,
 } from '../../modules/verification/index.js';
 import { transact } from '../../platform/database.js';
-import { found, Refusal } from '../../platform/refusal.js';
+import { fieldRefusal, found } from '../../platform/refusal.js';
 import { cancelOpenReservations } from '../reserving/cancelling.js';
 import { fileUpload } from './uploading.js';
 
 export function requireUnexpired({ clock }, expiresOn) {
   if (expiresOn < clock.today()) {
-    const message = 'That card has expired.';
-    throw new Refusal(422, 'card_expired', message, {
-      fields: { expiresOn: message },
-    });
+    throw fieldRefusal('expiresOn', 'That card has expired.', 'card_expired');
   }
 }
 
@@ -35,10 +32,7 @@ export function submitCard(context, userId, upload) {
         ? context.vault.seal(registryNumber)
         : customer.registryNumberSealed;
       if (!numberSealed) {
-        const message = 'Enter the number on your card.';
-        throw new Refusal(422, 'invalid', message, {
-          fields: { registryNumber: message },
-        });
+        throw fieldRefusal('registryNumber', 'Enter the number on your card.');
       }
       return { numberSealed };
     },

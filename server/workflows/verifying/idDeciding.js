@@ -1,13 +1,13 @@
 import { approvalBlockers } from '../../../rules/idReview.js';
 import { updateUser } from '../../modules/accounts/index.js';
 import { notify } from '../../modules/notifications/index.js';
+import { claimCarriedPurchases } from '../../modules/reservations/index.js';
 import {
   barcodeOf,
   idSubmissions,
   licenseHashOf,
 } from '../../modules/verification/index.js';
 import { Refusal } from '../../platform/refusal.js';
-import { adoptCarriedPurchases } from '../allotment/carryOver.js';
 import { cancelOpenReservations } from '../reserving/cancelling.js';
 import { MESSAGES } from './messages.js';
 import { refuseDuplicate, reviewerActionsOn } from './reviewing.js';
@@ -59,7 +59,7 @@ async function approve({ trx, context, customer, document, decide }, decision) {
     ),
   );
   if (licenseHash) {
-    await adoptCarriedPurchases(trx, context, customer.id, licenseHash);
+    await claimCarriedPurchases(trx, customer.id, licenseHash);
   }
   const previous = await idSubmissions.approvedOf(trx, customer.id);
   if (previous) {

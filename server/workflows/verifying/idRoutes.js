@@ -55,7 +55,7 @@ export function idRoutes(app, context) {
       },
     },
     async ({ user, body }) =>
-      presentUser(await correctIdentity(context, user.id, body)),
+      presentUser(context, await correctIdentity(context, user.id, body)),
   );
 
   app.get(

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { maskNumber } from '../../../rules/documentNumbers.js';
-import { instant } from '../../../rules/schemas/common.js';
+import { gramsOf } from '../../../rules/limits.js';
+import { instant, optionalText } from '../../../rules/schemas/common.js';
 import { registryNumberOf } from '../../modules/verification/index.js';
 import { isoOf } from '../../platform/clock.js';
 
-const optionalText = z.string().nullable();
 const STATUSES = ['pending', 'approved', 'rejected', 'revoked', 'replaced'];
 
 const documentFields = {
@@ -67,7 +67,7 @@ export function presentCard(context, row) {
     maskedNumber: number && maskNumber(number),
     expiresOn: row.expiresOn,
     expired: row.expiresOn < context.clock.today(),
-    allotmentG: row.allotmentMg && row.allotmentMg / 1000,
+    allotmentG: gramsOf(row.allotmentMg),
     photoPath: `/medical-cards/${row.id}/photo`,
   };
 }

@@ -6,27 +6,12 @@ import {
 } from '../../../rules/expiryReminders.js';
 import { lockUser } from '../../modules/accounts/index.js';
 import { notify } from '../../modules/notifications/index.js';
+import {
+  expiringCards,
+  expiringIds,
+} from '../../modules/verification/index.js';
 import { transact } from '../../platform/database.js';
 import { cardExpiring, idExpiring } from './messages.js';
-
-function expiring(db, today) {
-  const soon = column => eb =>
-    eb.between(column, today, addDays(today, FIRST_REMINDER_DAYS));
-  return Promise.all([
-    db
-      .selectFrom('users')
-      .select(['id as userId', 'idExpiresOn as expiresOn'])
-      .where('verifyStatus', '=', 'approved')
-      .where(soon('idExpiresOn'))
-      .execute(),
-    db
-      .selectFrom('medicalCards')
-      .select(['userId', 'expiresOn'])
-      .where('status', '=', 'approved')
-      .where(soon('expiresOn'))
-      .execute(),
-  ]);
-}
 
 async function remind(context, today, rows, messageFor) {
   for (const { userId, expiresOn } of rows) {
@@ -50,7 +35,9 @@ async function remind(context, today, rows, messageFor) {
 
 export async function sendExpiryReminders(context) {
   const today = context.clock.today();
-  const [ids, cards] = await expiring(context.db, today);
+  const lastDate = addDays(today, FIRST_REMINDER_DAYS);
+  const ids = await expiringIds(context.db, today, lastDate);
+  const cards = await expiringCards(context.db, today, lastDate);
   await remind(context, today, ids, idExpiring);
   await remind(context, today, cards, cardExpiring);
 }

@@ -1,13 +1,9 @@
+import { positionQuery } from '../../../rules/schemas/common.js';
 import { ANY_USER } from '../../platform/access.js';
 import { asJson, idParams } from '../../platform/http.js';
 import { listOf, wholeList } from '../../platform/paging.js';
 import { listSlots, storeJson, storeListJson } from './storeList.js';
-import {
-  positionQuery,
-  slotSchema,
-  slotsQuery,
-  storeSchema,
-} from './storeSchemas.js';
+import { offeredSlotSchema, slotsQuery, storeSchema } from './storeSchemas.js';
 
 export function storeRoutes(app, context) {
   app.get(
@@ -51,7 +47,7 @@ export function storeRoutes(app, context) {
         summary: 'The delivery slots that can be booked, up to 168 hours ahead',
         params: idParams,
         querystring: slotsQuery,
-        response: { 200: listOf(slotSchema) },
+        response: { 200: listOf(offeredSlotSchema) },
       },
     },
     async ({ params, query }) =>

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_ADDRESSES } from '../../../rules/schemas/addresses.js';
+import { lockCaller } from '../../modules/accounts/index.js';
+import {
+  findAddress,
+  insertAddress,
+  listAddresses,
+  locate,
+  makeDefaultAddress,
+  removeAddress,
+  updateAddress,
+} from '../../modules/places/index.js';
+import { transact } from '../../platform/database.js';
+import { found, Refusal } from '../../platform/refusal.js';
+
+const DEFAULT_LABEL = 'Home';
+
+// The lock keeps the cap and the one default, and saves no address behind the account's deletion.
+const changeAddresses = ({ db }, userId, work) =>
+  transact(db, async trx => {
+    await lockCaller(trx, userId);
+    return work(trx);
+  });
+
+/** Saves a listed or an unlisted address and returns its row. The first is the default. */
+export async function saveAddress(context, userId, body) {
+  const { unit, ...position } = await locate(context, body);
+  const id = randomUUID();
+  return changeAddresses(context, userId, async trx => {
+    const { length: count } = await listAddresses(trx, userId);
+    if (count >= MAX_ADDRESSES) {
+      throw new Refusal(
+        422,
+        'too_many_addresses',
+        `You can save ${MAX_ADDRESSES} addresses. Delete one to add another.`,
+      );
+    }
+    await insertAddress(trx, {
+      ...position,
+      id,
+      userId,
+      label: body.label ?? DEFAULT_LABEL,
+      unit: body.unit || unit,
+      instructions: body.instructions || null,
+      createdAt: context.clock.now(),
+    });
+    if (body.isDefault || count === 0) {
+      await makeDefaultAddress(trx, userId, id);
+    }
+    return findAddress(trx, userId, id);
+  });
+}
+
+export const editAddress = (context, userId, id, changes) =>
+  changeAddresses(context, userId, async trx => {
+    const address = found(await findAddress(trx, userId, id), 'address');
+    const { label, unit, instructions } = { ...address, ...changes };
+    await updateAddress(trx, id, {
+      label,
+      unit: unit || null,
+      instructions: instructions || null,
+    });
+    if (changes.isDefault) {
+      await makeDefaultAddress(trx, userId, id);
+    }
+    return findAddress(trx, userId, id);
+  });
+
+/** Reservations keep their own copy of an address, so nothing else changes. */
+export const deleteAddress = (context, userId, id) =>
+  changeAddresses(context, userId, async trx => {
+    found(await findAddress(trx, userId, id), 'address');
+    await removeAddress(trx, id);
+    const [next] = await listAddresses(trx, userId);
+    if (next) {
+      await makeDefaultAddress(trx, userId, next.id);
+    }
+  });
