@@ -7,6 +7,7 @@ import {
   openTab,
   press,
   see,
+  seeSheet,
   startBrowser,
   type,
 } from '../support/browser.js';
@@ -80,6 +81,7 @@ for (const colorScheme of ['light', 'dark']) {
     await control(page, /^Add /).first().waitFor();
     await check('search');
     await press(page, 'Filters, 1');
+    await seeSheet(page);
     await check('filters');
   });
 }
@@ -98,6 +100,7 @@ test("a newcomer's Home, its sheets and its dead ends pass their checks", async 
   await see(page, 'Outside delivery area');
   await check('outside');
   await press(page, /^Change location/);
+  await seeSheet(page);
   await check('location-sheet');
   await press(page, 'Close');
   await press(page, /^Case Mountain/);

@@ -7,6 +7,7 @@ import {
   press,
   see,
   seeNo,
+  seeSheet,
   startBrowser,
   type,
 } from '../support/browser.js';
@@ -34,6 +35,7 @@ test('a new order appears by itself, and is checked, accepted and assigned', asy
   await see(page, 'Timeline');
   await checkScreen(page, 'dispatch-order');
   await press(page, 'Accept order');
+  await seeSheet(page);
   await checkScreen(page, 'dispatch-address');
   await press(page, 'Checked, accept order');
   await press(page, 'Assign a driver');

@@ -7,6 +7,7 @@ import {
   press,
   see,
   seeNo,
+  seeSheet,
   startBrowser,
   type,
   uploadPhoto,
@@ -37,6 +38,7 @@ test('an ID is photographed, sent over a connection that drops, rejected and ret
     await press(page, 'Use this photo');
   }
   await press(page, 'Correct name or birth date');
+  await seeSheet(page);
   await checkScreen(page, 'id-details');
   await press(page, 'Close');
 

@@ -147,6 +147,10 @@ export const see = (page, text) => visibleText(page, text).waitFor();
 export const seeNo = (page, text) =>
   visibleText(page, text).waitFor({ state: 'detached' });
 
+/** The first sheet takes a moment, because its code is fetched on demand. */
+export const seeSheet = page =>
+  page.getByRole('dialog', { name: /./ }).waitFor();
+
 /** Presses the control that opens the camera, and answers with these JPEG bytes. */
 export async function uploadPhoto(page, name, buffer) {
   const [chooser] = await Promise.all([
