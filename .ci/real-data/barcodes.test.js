@@ -5,7 +5,7 @@ import { expect } from 'expect';
 import { parseLicense } from '../../rules/aamva.js';
 import { isSameName } from '../../rules/names.js';
 import { createImageReader } from '../../server/modules/verification/imageReader.js';
-import { barcodePhoto } from '../../test/support/idImages.js';
+import { barcodePhoto } from '../../server/demo/specimens.js';
 
 const specimens = JSON.parse(
   readFileSync(

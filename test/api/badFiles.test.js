@@ -12,7 +12,7 @@ import { importAddresses } from '../../server/modules/places/index.js';
 import { FileError } from '../../server/platform/tables.js';
 import { applyMenu } from '../../server/workflows/feeds/applyMenu.js';
 import { sendId } from '../support/documents.js';
-import { barcodePhoto, licensePayload } from '../support/idImages.js';
+import { barcodePhoto, licensePayload } from '../../server/demo/specimens.js';
 import { menuCsv, menuRow } from '../support/menuFiles.js';
 import {
   damaged,

@@ -1,7 +1,7 @@
 import { test } from 'node:test';
 import { expect } from 'expect';
 import { formOf, plainPhoto } from '../support/forms.js';
-import { idBack } from '../support/idImages.js';
+import { idBack } from '../../server/demo/specimens.js';
 import { january, outcomeOf, startShop } from '../support/shop.js';
 
 async function setUp(t) {

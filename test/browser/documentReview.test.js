@@ -7,7 +7,7 @@ import {
   startBrowser,
   type,
 } from '../support/browser.js';
-import { barcodePhoto } from '../support/idImages.js';
+import { barcodePhoto } from '../../server/demo/specimens.js';
 
 const PENDING = { verifyStatus: 'pending', withPhotos: true };
 

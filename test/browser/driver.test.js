@@ -14,7 +14,7 @@ import {
   waitUntilInstalled,
 } from '../support/browser.js';
 import { addJob } from '../support/doorstep.js';
-import { barcodePhoto, idBack } from '../support/idImages.js';
+import { barcodePhoto, idBack } from '../../server/demo/specimens.js';
 
 const openJob = (page, { code }) => press(page, new RegExp(code));
 const storedIn = page => page.evaluate(() => JSON.stringify(localStorage));

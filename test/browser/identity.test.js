@@ -12,7 +12,7 @@ import {
   type,
   uploadPhoto,
 } from '../support/browser.js';
-import { cardPhoto, idPhotos } from '../support/idImages.js';
+import { cardPhoto, idPhotos } from '../../server/demo/specimens.js';
 
 async function openFromProfile(page, row) {
   await openTab(page, 'Profile');

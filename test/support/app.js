@@ -12,7 +12,7 @@
 // The server, as in server.js, but always awaited:
 //   backend.world.*   backend.clock.set/advance   backend.runJobs()
 //   backend.as(who).post(path, body) -> { status, body }
-//   backend.images.* (idImages.js)   backend.sql(text) -> rows
+//   backend.images.* (server/demo/specimens.js)   backend.sql(text) -> rows
 //   backend.notify(who, { kind, title, body })
 // A running app learns of a moved clock when it wakes: sleep(), then wake().
 //

@@ -1,7 +1,7 @@
 // The steps of a whole order in Chromium, each through one role's screens.
 import { expect } from 'expect';
 import { control, openTab, press, see, type, uploadPhoto } from './browser.js';
-import { cardPhoto, idBack, idPhotos } from './idImages.js';
+import { cardPhoto, idBack, idPhotos } from '../../server/demo/specimens.js';
 import { PASSWORD } from './world.js';
 
 /** Give a `card` of `{ registryNumber, expiresOn }` to make a patient. */

@@ -15,7 +15,7 @@ import {
 import { saveAddress } from '../../server/workflows/addresses/saving.js';
 import { applyMenu } from '../../server/workflows/feeds/applyMenu.js';
 import { formOf, plainPhoto } from './forms.js';
-import { idPhotos } from './idImages.js';
+import { idPhotos } from '../../server/demo/specimens.js';
 import { menuCsv } from './menuFiles.js';
 
 export const PASSWORD = 'a long password';

@@ -4,7 +4,7 @@ import { expect } from 'expect';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '../../../rules/photoLimits.js';
-import { barcodePhoto, idBack } from '../../../test/support/idImages.js';
+import { barcodePhoto, idBack } from '../../demo/specimens.js';
 import { createImageReader } from './imageReader.js';
 
 const reader = createImageReader();

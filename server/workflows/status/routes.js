@@ -10,7 +10,6 @@ const healthSchema = z.object({
   today: z.string(),
   stateName: z.string(),
   minimumAge: z.int(),
-  isDemo: z.boolean(),
 });
 
 const stateSchema = z.object({
@@ -45,7 +44,6 @@ export function statusRoutes(app, context) {
         today: clock.today(),
         stateName: profile.name,
         minimumAge: profile.minimumAge,
-        isDemo: Boolean(context.settings.isDemo),
       };
     },
   );

@@ -25,6 +25,8 @@ export const storeTables = {
       infoVersion: 'int',
       menuVersion: 'int',
       menuRefreshedAt: 'int?',
+      // The time that the menu's source claimed, which may be in the future.
+      menuSourceTime: 'int?',
     },
     key: ['id'],
     unique: [['licenseNumber']],
@@ -56,6 +58,8 @@ export const storeTables = {
       onHand: 'int',
       held: 'int',
       retired: 'int',
+      // The latest of our sales that `onHand` takes into account.
+      countedSaleAt: 'int?',
       // The store's menuVersion at the last change, and at the last change to more than stock.
       version: 'int',
       detailVersion: 'int',
