@@ -20,6 +20,7 @@
 // is in device.js. renderHookInApp(useThing, { as }) runs a hook with no screens.
 import { act, cleanupAsync, render } from '@testing-library/react-native';
 import { persistStore } from 'redux-persist';
+import App from '../../App';
 import { saveToken } from '../../src/services/keychain';
 import { cartReplaced } from '../../src/store/cart';
 import { createStore } from '../../src/store/createStore';
@@ -84,8 +85,6 @@ async function closeApp() {
 
 /** `cart` is `[[product, qty], ...]`, already added. */
 export async function renderApp({ as, cart } = {}) {
-  // Loaded here, so that tests of hooks do not pay for every screen.
-  const { default: App } = require('../../App');
   await closeApp();
   await launch(<App />, as, cart);
 }
