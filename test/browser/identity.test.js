@@ -82,7 +82,11 @@ test('a card is added and approved, and its allotment counts orders and noted pu
   await type(page, 'Registry number', 'MMP-0012345');
   await type(page, 'Expiry date', '2027-12-31');
   await checkScreen(page, 'card-form');
-  await uploadPhoto(page, 'Take photo', await cardPhoto(mia));
+  await uploadPhoto(
+    page,
+    'Take photo',
+    await cardPhoto({ legalName: mia.legalName }),
+  );
   await control(page, 'Retake').waitFor();
   await press(page, 'Send for review');
   await see(page, '••••2345');

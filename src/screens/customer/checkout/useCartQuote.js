@@ -14,9 +14,11 @@ import {
 } from '../../../store/cart';
 
 /** Changes whenever the live menu changes a price or a stock that the cart depends on. */
-const revisionOf = (menu, items) =>
-  items.map(({ productId }) => {
-    const product = menu?.items.find(({ id }) => id === productId);
+const revisionOf = (menu, lines) =>
+  lines.map(line => {
+    const product = menu
+      ? menu.items.find(({ id }) => id === line.product.id)
+      : line.product;
     return [product?.priceCents, product?.stock];
   });
 
@@ -39,7 +41,10 @@ export function useCartQuote() {
     slotStart: Date.parse(cart.slotStart) > now ? cart.slotStart : undefined,
     items,
   };
-  const quote = useQuote(request, revisionOf(menu.data, items));
+  const quote = useQuote(
+    addresses.isPending ? undefined : request,
+    revisionOf(menu.data, cart.lines),
+  );
 
   const quotedLines = quote.isCurrent && quote.data.lines;
   useEffect(() => {
