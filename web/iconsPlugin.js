@@ -35,10 +35,15 @@ export function iconsPlugin() {
   return {
     name: 'used-icons',
     enforce: 'pre',
-    load: id =>
-      id.endsWith('MaterialDesignIcons.json')
+    load(id) {
+      // The page's CSS loads the font. The library's own loader would keep all of react-native-web in the build.
+      if (id.endsWith('dynamicLoading/asset-registry.js')) {
+        return 'export const getAssetByID = () => undefined;';
+      }
+      return id.endsWith('MaterialDesignIcons.json')
         ? JSON.stringify(Object.fromEntries(glyphs))
-        : null,
+        : null;
+    },
     async transform(css, id) {
       if (!id.endsWith('page.css')) {
         return null;

@@ -4,10 +4,10 @@ import { fileURLToPath } from 'node:url';
 const AREA_LIST =
   /\/src\/screens\/(customer\/\w+|account|onboarding)\/screens\.js$/;
 const SCREEN_IMPORT = /^import (\w+) from .+$/gm;
-const FIRST_SCREENS = ['AgeGate', 'Home'];
+const FIRST_SCREEN = 'Home';
 const LOADER = fileURLToPath(new URL('laterScreen.js', import.meta.url));
 
-/** Rewrites each area's list so that only the first screens are in the first download. */
+/** Rewrites each area's list so that only Home is in the first download. */
 export const laterScreensPlugin = () => ({
   name: 'later-screens',
   transform(code, id) {
@@ -15,7 +15,7 @@ export const laterScreensPlugin = () => ({
       return null;
     }
     const deferred = code.replace(SCREEN_IMPORT, (line, name) =>
-      FIRST_SCREENS.includes(name)
+      name === FIRST_SCREEN
         ? line
         : `const ${name} = laterScreen(loadArea, '${name}');`,
     );

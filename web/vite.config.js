@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { compileHintPlugin } from './compileHintPlugin.js';
 import { iconsPlugin } from './iconsPlugin.js';
 import { laterScreensPlugin } from './laterScreensPlugin.js';
 import { shellPlugin } from './shellPlugin.js';
@@ -9,7 +10,12 @@ const here = path => fileURLToPath(new URL(path, import.meta.url));
 
 export default defineConfig({
   root: here('.'),
-  plugins: [iconsPlugin(), laterScreensPlugin(), shellPlugin()],
+  plugins: [
+    iconsPlugin(),
+    laterScreensPlugin(),
+    compileHintPlugin(),
+    shellPlugin(),
+  ],
   define: { global: 'globalThis', __DEV__: 'false', 'process.env': '{}' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
@@ -20,7 +26,7 @@ export default defineConfig({
     emptyOutDir: true,
     // Nothing is inlined, so that a strict Content-Security-Policy holds.
     assetsInlineLimit: 0,
-    chunkSizeWarningLimit: 1300,
+    chunkSizeWarningLimit: 1100,
     reportCompressedSize: false,
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
