@@ -91,6 +91,8 @@ module.exports = {
       env: { browser: true },
     },
     { files: ['test/{support,acceptance}/**'], env: { jest: true } },
+    // No test runs these, so lint is what notices a name that has gone.
+    { files: ['{bench,scripts}/**'], rules: { 'import/named': 'error' } },
     {
       files: ['src/**', 'App.js'],
       excludedFiles: '*.test.js',

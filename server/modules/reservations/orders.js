@@ -16,7 +16,7 @@ export const toOrder = row =>
     timeline: JSON.parse(row.timeline),
   };
 
-const toColumns = ({ receipt, timeline, ...plain }) => ({
+export const toColumns = ({ receipt, timeline, ...plain }) => ({
   ...plain,
   receipt: JSON.stringify(receipt),
   timeline: JSON.stringify(timeline),
